@@ -1,0 +1,1 @@
+export type LiturgicalColour = 'white' | 'green' | 'violet' | 'red' | 'rose';
