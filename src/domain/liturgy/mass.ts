@@ -1,0 +1,17 @@
+/** At a long vigil every Old Testament reading is a `first`, and the epistle is the `second`. */
+export type ReadingKind = 'procession' | 'first' | 'psalm' | 'second' | 'gospel';
+
+export type Reading = {
+  kind: ReadingKind;
+  label: string;
+  /** The default first, then alternatives and shorter forms. */
+  citations: string[];
+};
+
+export type Mass = {
+  /** Unique among the Masses of a date. */
+  id: string;
+  title: string;
+  /** In the order in which they are proclaimed. */
+  readings: Reading[];
+};
