@@ -1,0 +1,5 @@
+import type { VerseKey } from '../../domain/scripture/verse-key';
+
+export interface ScriptureTables {
+  verse: { key: VerseKey; text: string };
+}
