@@ -1,0 +1,77 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import { readManifest } from '../../tools/content/built';
+
+export { expect };
+
+const ORDINARY_THURSDAY = '2027-01-14T09:00:00-05:00';
+
+/**
+ * Fails on any console error or uncaught exception, in any tab. A test that provokes one on
+ * purpose takes it out of `browserErrors` and checks it.
+ */
+export const test = base.extend<{ browserErrors: string[] }>({
+  browserErrors: [
+    async ({ context }, runTest) => {
+      const errors: string[] = [];
+      context.on('console', (message) => {
+        if (message.type() === 'error')
+          errors.push(`${message.text()} (${message.location().url})`);
+      });
+      context.on('weberror', (thrown) =>
+        errors.push(thrown.error().stack || thrown.error().message),
+      );
+      await runTest(errors);
+      expect(errors, 'errors in the browser').toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+/** Call it in a test, a group or a file that needs the Bible's text. */
+export function skipWithoutTexts() {
+  test.skip(!readManifest().hasTexts, 'content.db was built without the texts');
+}
+
+/** The clock runs on from `at`, across reloads too: a stopped `Date` would stall animations. */
+export async function openApp(page: Page, { at = ORDINARY_THURSDAY, path = '/' } = {}) {
+  await page.clock.setSystemTime(at);
+  await page.goto(path);
+}
+
+/** As if the app came back to the foreground at `instant`. */
+export async function moveClock(page: Page, instant: string) {
+  await page.clock.setSystemTime(instant);
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
+  );
+}
+
+const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
+
+const reachToday = (page: Page) => expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+
+/** From the first screen to Today, with the named starter habits. */
+export async function onboard(page: Page, habitNames: string[]) {
+  await press(page, 'Continue');
+  for (const name of habitNames) {
+    // Anchored, since one habit's description may name another.
+    const habit = page.getByRole('checkbox', { name: new RegExp(`^${name}`) });
+    await habit.click();
+    await expect(habit).toBeChecked();
+  }
+  await press(page, 'Begin');
+  await reachToday(page);
+}
+
+export async function skipOnboarding(page: Page) {
+  await press(page, 'Skip');
+  await reachToday(page);
+}
+
+/** Subscribes after onboarding, opening the Paywall unless it is open already. */
+export async function subscribe(page: Page) {
+  const isPaywall = (url: URL) => url.pathname === '/paywall';
+  if (!isPaywall(new URL(page.url()))) await page.goto('/paywall');
+  await press(page, 'Subscribe');
+  await expect(page).not.toHaveURL(isPaywall);
+}

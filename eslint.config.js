@@ -1,0 +1,47 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+const oneByOne = (name, example) => ({
+  name,
+  message: `This bundles the whole package. Import each part by itself, as in '${name}/${example}'.`,
+  allowTypeImports: true,
+});
+
+module.exports = defineConfig([
+  globalIgnores([
+    '**/.expo/',
+    '**/dist/',
+    '**/generated/',
+    '**/expo-env.d.ts',
+    '.cache/',
+    '.texts/',
+    'android/',
+    'ios/',
+    'playwright-report/',
+    'test-results/',
+  ]),
+  expo,
+  {
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        oneByOne('lucide-react-native', 'icons/sun'),
+        oneByOne('date-fns', 'addDays'),
+        ...['eb-garamond', 'inter', 'literata'].map((font) =>
+          oneByOne(`@expo-google-fonts/${font}`, '400Regular'),
+        ),
+      ],
+    },
+  },
+  {
+    // The files of tsconfig.json.
+    files: ['*.ts', '{src,dev,tools}/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.{ts,tsx}'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: { '@typescript-eslint/no-floating-promises': 'error' },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+]);
