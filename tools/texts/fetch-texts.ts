@@ -19,15 +19,18 @@ interface FetchOptions {
   patienceMs?: number;
 }
 
-function readIfIntact(folder: string, source: Source): Buffer | null {
-  const file = path.join(folder, source.path);
-  if (!existsSync(file)) return null;
-  const bytes = readFileSync(file);
-  return hash('sha256', bytes) === source.sha256 ? bytes : null;
+const matchesLock = (source: Source, bytes: Buffer) => hash('sha256', bytes) === source.sha256;
+
+function readFrom(folder: string, source: Source): Buffer | null {
+  const file = path.join(folder, source.file);
+  return existsSync(file) ? readFileSync(file) : null;
 }
 
-function store(folder: string, source: Source, bytes: Buffer): void {
-  const file = path.join(folder, source.path);
+function store(folder: string, source: Source, bytes: Buffer, origin: string): void {
+  if (!matchesLock(source, bytes)) {
+    throw new ContentError(`${source.file} from ${origin} does not have its locked SHA-256.`);
+  }
+  const file = path.join(folder, source.file);
   mkdirSync(path.dirname(file), { recursive: true });
   const temporary = path.join(folder, `${process.pid}.tmp`);
   writeFileSync(temporary, bytes);
@@ -45,13 +48,11 @@ async function download(source: Source, stop: AbortSignal, patienceMs: number): 
       chunks.push(chunk);
       timer.refresh();
     }
-    const bytes = Buffer.concat(chunks);
-    if (hash('sha256', bytes) !== source.sha256) throw new Error('its SHA-256 is not the locked one');
-    return bytes;
+    return Buffer.concat(chunks);
   } catch (error) {
     const { message, cause } = error as Error & { cause?: { code?: string } };
     throw new TextsUnavailableError(
-      `Could not download ${source.path} from ${source.url}: ${cause?.code ?? message}.\n` +
+      `Could not download ${source.file} from ${source.url}: ${cause?.code ?? message}.\n` +
         'Check the connection, or set TEXTS_MIRROR to a folder that holds the texts.',
     );
   } finally {
@@ -59,27 +60,28 @@ async function download(source: Source, stop: AbortSignal, patienceMs: number): 
   }
 }
 
-/** Fills `textsDir` with every source, from the mirror where it has a true copy. */
+/** Fills `textsDir` with every source, from the mirror or else from its address. */
 export async function fetchTexts(
   sources: readonly Source[],
   { textsDir, mirrorDir, report, patienceMs = 8000 }: FetchOptions,
 ): Promise<void> {
   const queue: Source[] = [];
   for (const source of sources) {
-    if (readIfIntact(textsDir, source)) continue;
-    const mirrored = readIfIntact(mirrorDir, source);
-    if (mirrored) store(textsDir, source, mirrored);
+    const held = readFrom(textsDir, source);
+    if (held && matchesLock(source, held)) continue;
+    const mirrored = readFrom(mirrorDir, source);
+    if (mirrored) store(textsDir, source, mirrored, mirrorDir);
     else queue.push(source);
   }
   const total = queue.length;
   if (total === 0) return;
 
-  report(`Downloading ${total} public-domain texts that ${mirrorDir} has no true copy of.`);
+  report(`Downloading ${total} public-domain texts that are not in ${mirrorDir}.`);
   const stop = new AbortController();
   let done = 0;
   async function downloadFromQueue(): Promise<void> {
     for (let source = queue.shift(); source; source = queue.shift()) {
-      store(textsDir, source, await download(source, stop.signal, patienceMs));
+      store(textsDir, source, await download(source, stop.signal, patienceMs), source.url);
       done += 1;
       if (done % REPORT_EVERY === 0 || done === total) report(`Downloaded ${done} of ${total}.`);
     }

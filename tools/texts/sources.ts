@@ -5,7 +5,7 @@ import * as v from 'valibot';
 import { ContentError } from '../content/content-error';
 
 const SourceSchema = v.object({
-  path: v.pipe(v.string(), v.nonEmpty()),
+  file: v.pipe(v.string(), v.nonEmpty()),
   sha256: v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/)),
   url: v.pipe(v.string(), v.url()),
 });
@@ -21,6 +21,6 @@ export function readSources(lockFile: string): Source[] {
   return rows.map((cells, index) => {
     const row = Object.fromEntries(columns.map((column, at) => [column, cells[at]]));
     if (v.is(SourceSchema, row)) return row;
-    throw new ContentError(`${lockFile}:${index + 2}: needs a path, a SHA-256 and an address.`);
+    throw new ContentError(`${lockFile}:${index + 2}: needs a file name, a SHA-256 and an address.`);
   });
 }
