@@ -1,0 +1,49 @@
+import { weekdayOf } from '../../../src/domain/day';
+import type { OrdoDay } from '../../../src/domain/liturgy/lectionary';
+
+const dateOf = ({ day }: OrdoDay) => day.slice(5);
+
+function offer(day: OrdoDay, id: string, title: string): void {
+  if (day.rank === 'weekday') day.optionalMemorials.push({ id, title, colour: 'white' });
+}
+
+/** What romcal lacks of the General Roman Calendar. */
+export function addGeneralCelebrations(day: OrdoDay): void {
+  if (dateOf(day) === '10-09') {
+    offer(
+      day,
+      'john_henry_newman_priest',
+      'Saint John Henry Newman, Priest and Doctor of the Church',
+    );
+  }
+}
+
+/** What romcal lacks of the calendar of the United States. */
+export function addUnitedStatesCelebrations(day: OrdoDay): void {
+  const date = dateOf(day);
+  const weekday = weekdayOf(day.day);
+  if ((date === '01-22' && weekday !== 0) || (date === '01-23' && weekday === 1)) {
+    // Every diocese observes it, so it names the day. The weekday's readings stand.
+    day.celebrationId = 'day_of_prayer_for_the_legal_protection_of_unborn_children';
+    day.title = 'Day of Prayer for the Legal Protection of Unborn Children';
+  }
+  if (date === '07-04') offer(day, 'independence_day', 'Independence Day');
+  if (date >= '11-22' && date <= '11-28' && weekday === 4) {
+    offer(day, 'thanksgiving_day', 'Thanksgiving Day');
+  }
+}
+
+const READINGS_BY_DATE: Record<string, string> = {
+  '01-07': 'monday_after_epiphany',
+  '01-08': 'tuesday_after_epiphany',
+  '01-09': 'wednesday_after_epiphany',
+  '01-10': 'thursday_after_epiphany',
+  '01-11': 'friday_after_epiphany',
+  '01-12': 'saturday_after_epiphany',
+};
+
+/** Where Epiphany is on January 6, the weekdays after it take their readings by date. */
+export function readByDateAfterEpiphany(day: OrdoDay): void {
+  if (day.weekdayId?.endsWith('_after_epiphany'))
+    day.weekdayId = READINGS_BY_DATE[dateOf(day)] ?? null;
+}
