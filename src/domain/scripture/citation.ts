@@ -1,0 +1,3 @@
+export type { Citation } from './citation-range';
+export { formatCitation } from './format-citation';
+export { parseCitation } from './parse-citation';
