@@ -1,0 +1,7 @@
+import '@expo/metro-runtime';
+import { ctx } from 'expo-router/_ctx';
+
+import { createServices } from './src/platform/services';
+import { start } from './src/start';
+
+start(ctx, createServices());

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('./tools/web/metro');
+
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,16 @@
+import { getLocales } from 'expo-localization';
+
+import { localEntitlementService } from '../data/entitlement';
+import type { Services } from '../state/services';
+import { systemClock } from './clock';
+import { databases } from './sql/databases';
+
+/** The real services, which both entry points start from. */
+export function createServices(): Services {
+  return {
+    databases,
+    clock: systemClock,
+    region: getLocales()[0].regionCode,
+    createEntitlementService: localEntitlementService,
+  };
+}

@@ -1,0 +1,39 @@
+import { open, type DB } from '@op-engineering/op-sqlite';
+import { Asset } from 'expo-asset';
+
+import contentAsset from '../../../assets/generated/content.db';
+import type { Databases, SqlDriver, SqlRow } from '../../ports/sql';
+
+// op-sqlite gives each connection one thread, so statements keep their order.
+function phoneDriver(db: DB): SqlDriver {
+  return {
+    query: async (sql, parameters = []) =>
+      (await db.execute(sql, [...parameters])).rows as SqlRow[],
+    close: async () => db.close(),
+  };
+}
+
+export const databases: Databases = {
+  async openUser() {
+    const driver = phoneDriver(open({ name: 'user.db' }));
+    // A write-ahead log would keep deleted text. This journal is emptied by every commit.
+    await driver.query('PRAGMA journal_mode = TRUNCATE');
+    await driver.query('PRAGMA synchronous = FULL');
+    await driver.query('PRAGMA temp_store = MEMORY');
+    return driver;
+  },
+
+  async openContent() {
+    // iOS reads the file in the app's bundle. Android copies it out, and verifies the copy's hash.
+    const { localUri } = await Asset.fromModule(contentAsset).downloadAsync();
+    if (!localUri) throw new Error('The library of texts is missing from the app.');
+    const path = decodeURIComponent(new URL(localUri).pathname);
+    const slash = path.lastIndexOf('/');
+    const driver = phoneDriver(
+      open({ location: path.slice(0, slash), name: path.slice(slash + 1), readOnly: true }),
+    );
+    // Android gives SQLite no folder for the temporary files of a large sort.
+    await driver.query('PRAGMA temp_store = MEMORY');
+    return driver;
+  },
+};

@@ -1,0 +1,1 @@
+export const utcOffsetMinutes = (epochMs: number) => -new Date(epochMs).getTimezoneOffset();

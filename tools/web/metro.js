@@ -1,0 +1,22 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+const repository = path.resolve(__dirname, '../..');
+const outputFolders = ['.cache', '.texts', 'dist', 'test-results', 'playwright-report'];
+
+/** Metro's settings, for the app and for the dev project alike. */
+exports.createMetroConfig = (projectRoot) => {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [repository];
+  config.resolver.blockList = [
+    ...config.resolver.blockList,
+    ...outputFolders.map(
+      (folder) => new RegExp(`^${RegExp.escape(path.join(repository, folder))}($|[\\\\/])`),
+    ),
+  ];
+  // Compiled modules can hold a checkout's paths, and the default cache is shared by the machine.
+  config.cacheStores = ({ FileStore }) => [
+    new FileStore({ root: path.join(repository, '.cache/metro') }),
+  ];
+  return config;
+};
