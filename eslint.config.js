@@ -23,6 +23,7 @@ module.exports = defineConfig([
   expo,
   {
     rules: {
+      'import/no-unresolved': ['error', { ignore: ['/assets/generated/'] }],
       'no-restricted-imports': [
         'error',
         oneByOne('lucide-react-native', 'icons/sun'),

@@ -5,11 +5,11 @@ import type { LaunchOptions } from '@playwright/test';
 const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
 function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  if (CHROMIUM_PATH) return CHROMIUM_PATH;
-  const found = COMMANDS.flatMap((command) =>
-    PATH.split(delimiter).map((folder) => join(folder, command)),
-  ).find(existsSync);
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+  const folders: string[] = process.env.PATH?.split(delimiter) ?? [];
+  const found = COMMANDS.flatMap((command) => folders.map((folder) => join(folder, command))).find(
+    existsSync,
+  );
   if (!found) {
     throw new Error(
       'Chromium is not on PATH. Install it, or set CHROMIUM_PATH to Chromium or Chrome.',

@@ -6,7 +6,6 @@ const IMAGES = [
   { name: 'icon', size: 1024, style: '' },
   // Android may mask all but a central circle, 61% of the width.
   { name: 'adaptive-icon', size: 1024, style: '#emblem { scale: 0.68 }' },
-  // Android shows the splash image through a circle too.
   { name: 'splash-icon', size: 1024, style: '#emblem { scale: 1.1 } #ground { display: none }' },
   { name: 'favicon', size: 96, style: '#emblem { scale: 1.15 } #ground { rx: 40px }' },
 ];

@@ -112,7 +112,7 @@ export function Cup({ fill, size, dark }: CupProps) {
         <G clipPath={url('bowl')}>
           <Path d={surface} fill="none" stroke={line} strokeWidth={0.9} />
         </G>
-        <Path d={GLINT} fill="#FFFFFF" opacity={dark ? 0.3 : 0.7} />
+        <Path d={GLINT} fill="#FFF4CC" opacity={dark ? 0.3 : 0.9} />
         <Path d={BOWL} fill="none" stroke={line} strokeWidth={1.4} />
         <Ellipse {...RIM} fill={inside} />
         <Ellipse {...RIM} fill="#B3842A" opacity={elevation} />
