@@ -21,6 +21,8 @@ export function readSources(lockFile: string): Source[] {
   return rows.map((cells, index) => {
     const row = Object.fromEntries(columns.map((column, at) => [column, cells[at]]));
     if (v.is(SourceSchema, row)) return row;
-    throw new ContentError(`${lockFile}:${index + 2}: needs a file name, a SHA-256 and an address.`);
+    throw new ContentError(
+      `${lockFile}:${index + 2}: needs a file name, a SHA-256 and an address.`,
+    );
   });
 }

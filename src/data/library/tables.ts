@@ -59,7 +59,7 @@ export interface TriviaQuestionRow {
   id: string;
   /** From 1, the easiest, to 3. */
   level: number;
-  bookId: number | null;
+  bookId: number;
   prompt: string;
   /** A JSON array of four strings. */
   options: string;
@@ -78,6 +78,5 @@ export interface LibraryTables {
   saintSearch: { rowid: number; name: string; aliases: string; patronage: string };
   dictionaryTerms: DictionaryTermRow;
   dictionarySearch: { rowid: number; term: string; aliases: string; definition: string };
-  /** `bookId` is null only in a build without the Bible. */
   triviaQuestions: TriviaQuestionRow;
 }

@@ -1,0 +1,1 @@
+export const jsonList = (column: string) => JSON.parse(column) as string[];
