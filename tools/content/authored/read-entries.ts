@@ -31,10 +31,12 @@ const Identified = v.object({ id: v.string() });
 const fieldOf = (issue: v.BaseIssue<unknown>) =>
   (issue.path ?? []).map(({ key }) => (typeof key === 'number' ? key + 1 : key)).join(' ');
 
-function parseFile(source: string, layout: Format<unknown>['layout']) {
+function parseFile(file: string, layout: Format<unknown>['layout']) {
+  const source = new TextDecoder().decode(readFileSync(file));
   // The failsafe schema keeps every value as typed: 007 and 3.10 are not numbers.
   const document = parseDocument(source, { schema: 'failsafe' });
-  const faults = document.errors.map(({ message }) => message.replace(/:?\n.*/s, ''));
+  // One slip in the syntax can make every later line an error.
+  const faults = document.errors.slice(0, 10).map(({ message }) => message.replace(/:?\n.*/s, ''));
   if (faults.length > 0) return { values: [], faults };
   try {
     const value: unknown = document.toJS();
@@ -55,7 +57,7 @@ export function readEntries<Item>(contentDir: string, format: Format<Item>): Rea
   for (const name of globSync('*', { cwd: path.join(contentDir, format.name) }).sort()) {
     const file = `${format.name}/${name}`;
     const { values, faults } = name.endsWith('.yaml')
-      ? parseFile(readFileSync(path.join(contentDir, file), 'utf8'), format.layout)
+      ? parseFile(path.join(contentDir, file), format.layout)
       : { values: [], faults: ['is not a .yaml file'] };
     problems.push(...faults.map((message) => ({ file, message })));
 
