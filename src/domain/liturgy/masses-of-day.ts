@@ -33,10 +33,11 @@ function withOneReadingBeforeGospel({ first = [], second = [], ...others }: Slot
 }
 
 function principalMass(lectionary: LectionaryRow[], day: OrdoDay): Mass {
+  const properId = day.rank === 'weekday' ? null : day.celebrationId;
   const slots = {
     ...slotsOf(lectionary, day.weekdayId, 'day', weekdayCyclesOf(day)),
-    ...slotsOf(lectionary, day.celebrationId, 'day', cyclesOf(day)),
-    ...slotsOf(lectionary, day.celebrationId, 'easter_vigil', cyclesOf(day)),
+    ...slotsOf(lectionary, properId, 'day', cyclesOf(day)),
+    ...slotsOf(lectionary, properId, 'easter_vigil', cyclesOf(day)),
   };
   const isShortened = SUNDAY_FEASTS.includes(day.celebrationId) && weekdayOf(day.day) !== 0;
   return {
@@ -67,7 +68,11 @@ export function massesOfDay(
       'optional',
       today.rank === 'weekday' ? 'Optional Readings of the Week' : today.title,
     ),
-    ...today.optionalMemorials.map(({ id, title }) => mass(id, 'optional', title)),
+    ...today.optionalMemorials.map(({ id, title }) => {
+      // One that is a feast in some countries has only that feast's readings.
+      const suggested = mass(id, 'optional', title);
+      return suggested.readings.length > 0 ? suggested : { ...mass(id, 'day', title), id };
+    }),
   ];
   // A solemnity of the Lord keeps its own evening when a saint's follows it.
   if (tomorrow && today.rank !== 'solemnity') {
@@ -76,6 +81,8 @@ export function massesOfDay(
     masses.push(
       mass(celebrationId, 'vigil', `Vigil of ${feast}`, tomorrow),
       mass(celebrationId, 'extended_vigil', `Extended Vigil of ${feast}`, tomorrow),
+      // Many parishes begin it before midnight.
+      mass(celebrationId, 'night', 'Christmas Mass during the Night', tomorrow),
     );
   }
   return masses.filter(({ readings }) => readings.length > 0);

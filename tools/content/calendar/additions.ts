@@ -8,7 +8,13 @@ function offer(day: OrdoDay, id: string, title: string): void {
 }
 
 /** What romcal lacks of the General Roman Calendar. */
-export function addGeneralCelebrations(day: OrdoDay): void {
+export function addGeneralCelebrations(day: OrdoDay, eve: OrdoDay | undefined): void {
+  // By the notification of March 24, 2018, this memorial is preferred to a saint's.
+  if (eve?.celebrationId === 'pentecost_sunday' && day.rank === 'memorial') {
+    day.celebrationId = 'mary_mother_of_the_church';
+    day.title = 'The Blessed Virgin Mary, Mother of the Church';
+    day.colour = 'white';
+  }
   if (dateOf(day) === '10-09') {
     offer(
       day,
@@ -29,7 +35,12 @@ export function addUnitedStatesCelebrations(day: OrdoDay): void {
   }
   if (date === '07-04') offer(day, 'independence_day', 'Independence Day');
   if (date >= '11-22' && date <= '11-28' && weekday === 4) {
-    offer(day, 'thanksgiving_day', 'Thanksgiving Day');
+    // Its Mass may replace even an obligatory memorial.
+    day.optionalMemorials.push({
+      id: 'thanksgiving_day',
+      title: 'Thanksgiving Day',
+      colour: 'white',
+    });
   }
 }
 

@@ -10,25 +10,12 @@ import {
   addUnitedStatesCelebrations,
   readByDateAfterEpiphany,
 } from './additions';
-import { restoreLostFeasts, type FixedFeast } from './lost-feasts';
+import { restoreLostFeasts } from './lost-feasts';
 import { toOrdoDay } from './ordo-day';
 
 const BUNDLES = { general: GeneralRoman_En, us: UnitedStates_En };
 
 const yearOf = (day: string) => Number(day.slice(0, 4));
-const twoDigits = (number: number) => String(number).padStart(2, '0');
-
-async function fixedFeastsOf(romcal: Romcal, days: OrdoDay[]): Promise<FixedFeast[]> {
-  const definitions = await romcal.getAllDefinitions();
-  const celebrations = new Map(days.map((day) => [day.celebrationId, day]));
-  return [...celebrations.values()].flatMap(({ celebrationId, title, rank, colour }) => {
-    const { month, date }: { month?: number; date?: number } = {
-      ...definitions[celebrationId]?.dateDef,
-    };
-    if (!month || !date || (rank !== 'solemnity' && rank !== 'feast')) return [];
-    return [{ celebrationId, title, rank, colour, date: `${twoDigits(month)}-${twoDigits(date)}` }];
-  });
-}
 
 /** Every date of the span. `onSunday` moves Epiphany, the Ascension and Corpus Christi together. */
 export async function computeOrdo(
@@ -48,10 +35,9 @@ export async function computeOrdo(
     years.push(Object.values(await romcal.generateCalendar(year)).map(toOrdoDay));
   }
 
+  restoreLostFeasts(years);
   const days = years.flat();
-  const feasts = await fixedFeastsOf(romcal, days);
-  for (const year of years) restoreLostFeasts(year, feasts);
-  days.forEach(addGeneralCelebrations);
+  days.forEach((day, index) => addGeneralCelebrations(day, days[index - 1]));
   if (calendar === 'us') days.forEach(addUnitedStatesCelebrations);
   if (!onSunday) days.forEach(readByDateAfterEpiphany);
   return days;

@@ -2,7 +2,7 @@ import { addDays, type Day } from '../../../src/domain/day';
 import type { OrdoDay } from '../../../src/domain/liturgy/lectionary';
 
 /** A feast or solemnity with a date of its own, `MM-DD`. */
-export type FixedFeast = Pick<OrdoDay, 'celebrationId' | 'title' | 'rank' | 'colour'> & {
+type FixedFeast = Pick<OrdoDay, 'celebrationId' | 'title' | 'rank' | 'colour'> & {
   date: string;
 };
 
@@ -34,20 +34,24 @@ function freeDayFor(feast: FixedFeast, year: OrdoDay[]): OrdoDay | undefined {
   return firstFree(own.day, NEAREST_FIRST);
 }
 
-/** romcal drops a fixed feast that meets Holy Week or a movable celebration, even a memorial. */
-export function restoreLostFeasts(year: OrdoDay[], feasts: FixedFeast[]): void {
-  const kept = new Set(year.map(({ celebrationId }) => celebrationId));
-  for (const feast of feasts.filter(({ celebrationId }) => !kept.has(celebrationId))) {
+/** A feast's own date is the one on which it falls in most years. */
+function fixedFeastsOf(years: OrdoDay[][]): FixedFeast[] {
+  const feasts = years.flat().filter(({ rank }) => rank === 'solemnity' || rank === 'feast');
+  const byDate = Map.groupBy(feasts, ({ celebrationId, day }) => celebrationId + day.slice(5));
+  return [...byDate.values()]
+    .filter((days) => days.length > years.length / 2)
+    .flatMap(([feast]) => (feast ? [{ ...feast, date: feast.day.slice(5) }] : []));
+}
+
+/** romcal can drop a fixed feast that meets a movable celebration, even a mere memorial. */
+export function restoreLostFeasts(years: OrdoDay[][]): void {
+  for (const feast of fixedFeastsOf(years)) {
     const { celebrationId, title, rank, colour } = feast;
-    const day = freeDayFor(feast, year);
-    if (day)
-      Object.assign(day, {
-        celebrationId,
-        title,
-        rank,
-        colour,
-        weekdayId: null,
-        optionalMemorials: [],
-      });
+    const restored = { celebrationId, title, rank, colour, weekdayId: null };
+    for (const year of years) {
+      if (year.some((day) => day.celebrationId === celebrationId)) continue;
+      const day = freeDayFor(feast, year);
+      if (day) Object.assign(day, restored, { optionalMemorials: [] });
+    }
   }
 }

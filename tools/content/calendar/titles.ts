@@ -12,7 +12,6 @@ const TITLES: Record<string, string> = {
   holy_saturday: 'Holy Saturday',
   divine_mercy_sunday: 'Second Sunday of Easter (Divine Mercy)',
   most_holy_body_and_blood_of_christ: 'The Most Holy Body and Blood of Christ (Corpus Christi)',
-  mary_mother_of_the_church: 'The Blessed Virgin Mary, Mother of the Church',
   commemoration_of_all_the_faithful_departed: 'All the Faithful Departed (All Souls)',
   our_lady_of_guadalupe: 'Our Lady of Guadalupe',
   francis_xavier_seelos_priest: 'Blessed Francis Xavier Seelos, Priest',

@@ -1,6 +1,7 @@
 import type { DatabaseSync } from 'node:sqlite';
 
 import type { LectionaryRow, OrdoDay } from '../../../src/domain/liturgy/lectionary';
+import { insertRows } from '../insert-rows';
 
 export function writeLectionary(sqlite: DatabaseSync, lectionary: LectionaryRow[]): void {
   sqlite.exec(`
@@ -9,10 +10,7 @@ export function writeLectionary(sqlite: DatabaseSync, lectionary: LectionaryRow[
       PRIMARY KEY (celebrationId, mass, cycle, slot, option)
     ) STRICT, WITHOUT ROWID;
   `);
-  const insert = sqlite.prepare(
-    'INSERT INTO lectionary VALUES (:celebrationId, :mass, :cycle, :slot, :option, :citation)',
-  );
-  for (const row of lectionary) insert.run(row);
+  insertRows(sqlite, 'lectionary', lectionary);
 }
 
 export function writeCalendar(sqlite: DatabaseSync, layers: Map<string, OrdoDay[]>): void {
