@@ -49,14 +49,19 @@ const rules = [
   },
   {
     name: 'ui-knows-only-domain-types',
+    comment: 'The date picker also needs to count and name days.',
     from: { path: folders('ui'), pathNot: TESTS },
-    to: { path: folders('domain'), dependencyTypesNot: ['type-only'] },
+    to: {
+      path: folders('domain'),
+      pathNot: '^src/domain/day(-format)?\\.ts$',
+      dependencyTypesNot: ['type-only'],
+    },
   },
   {
     name: 'domain-is-pure',
     comment: 'The rules know no React, SQL or device.',
     from: { path: folders('domain'), pathNot: TESTS },
-    to: { path: 'node_modules/', pathNot: 'node_modules/(date-fns|valibot|htmlparser2)/' },
+    to: { path: 'node_modules/', pathNot: 'node_modules/(date-fns|valibot|htmlparser2|nanoid)/' },
   },
   {
     name: 'app-ships-no-tooling',

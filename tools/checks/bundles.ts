@@ -8,7 +8,8 @@ import { bundleFaults } from './bundle-sources';
 function exportBundles(folder: string): void {
   // Bytecode holds the same modules, and its compiler does not run on every processor.
   const options = ['--platform', 'all', '--source-maps', '--no-bytecode', '--output-dir', folder];
-  execFileSync('npm', ['run', '-s', 'expo', '--', 'export', ...options], {
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...options], {
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     cwd: ROOT,
     stdio: 'inherit',
   });
