@@ -1,0 +1,3 @@
+export interface PrayerTables {
+  prayer: { id: string; title: string; source: 'traditional' | 'original'; text: string };
+}

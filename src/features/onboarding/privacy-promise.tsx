@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+
+import { Button } from '../../ui/button';
+import { Cup } from '../../ui/drawings/cup';
+import { Screen } from '../../ui/screen';
+import { useTheme } from '../../ui/theme';
+import { PrivacyPromises } from '../../widgets/privacy-promises';
+
+export function PrivacyPromise({
+  onContinue,
+  onSkip,
+}: {
+  onContinue: () => void;
+  onSkip: () => void;
+}) {
+  return (
+    <Screen
+      eyebrow="Welcome"
+      title="Between you and God"
+      subtitle="A quiet place for daily prayer, Scripture and the sacraments."
+      actions={<Button kind="plain" label="Skip" onPress={onSkip} />}
+      footer={<Button label="Continue" onPress={onContinue} />}
+    >
+      <View style={{ alignItems: 'center', paddingVertical: 8 }}>
+        <Cup fill={1} size={190} dark={useTheme().dark} />
+      </View>
+      <PrivacyPromises />
+    </Screen>
+  );
+}

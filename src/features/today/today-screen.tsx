@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+
+import { formatWeekdayDate } from '../../domain/day-format';
+import { useHabitsQuery } from '../../state/habits';
+import { useToday } from '../../state/hooks';
+import { useLiturgicalDay } from '../../state/liturgy';
+import { IconButton } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { Loaded } from '../../widgets/loaded';
+import { SeasonLine } from '../../widgets/season-line';
+import { DailyHabits } from './daily-habits';
+import { ReadingsCard } from './readings-card';
+
+export function TodayScreen() {
+  const today = useToday();
+  const liturgicalDay = useLiturgicalDay(today).currentData;
+  return (
+    <Screen
+      title={formatWeekdayDate(today)}
+      subtitle={liturgicalDay?.title}
+      bar={liturgicalDay && <SeasonLine {...liturgicalDay} />}
+      actions={
+        <>
+          <IconButton label="Search" icon={Search} onPress={() => router.push('/search')} />
+          <IconButton
+            label="Calendar"
+            icon={CalendarDays}
+            onPress={() => router.push('/calendar')}
+          />
+          <IconButton label="Settings" icon={Settings} onPress={() => router.push('/settings')} />
+        </>
+      }
+    >
+      {/* A new day puts away whichever earlier day was being corrected. */}
+      <Loaded query={useHabitsQuery()}>
+        {(habits) => <DailyHabits key={today} habits={habits} today={today} />}
+      </Loaded>
+      <ReadingsCard day={today} />
+    </Screen>
+  );
+}

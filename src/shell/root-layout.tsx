@@ -1,0 +1,31 @@
+import { DefaultTheme, Redirect, Stack, ThemeProvider } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+
+import { useSetting } from '../state/hooks';
+import { useTheme } from '../ui/theme';
+import { Notice } from './notice';
+
+function OnboardingGate({ route, children }: { route: string; children: ReactNode }) {
+  const onboarded = useSetting('onboarded');
+  if (route === 'onboarding') return onboarded ? <Redirect href="/" /> : children;
+  return onboarded ? children : <Redirect href="/onboarding" />;
+}
+
+export function RootLayout() {
+  const { dark, colours } = useTheme();
+  const navigationTheme = useMemo(
+    () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colours.page } }),
+    [dark, colours.page],
+  );
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => (
+          <OnboardingGate route={route.name}>{children}</OnboardingGate>
+        )}
+      />
+      <Notice />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,56 @@
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
+
+import { Icon } from './icon';
+import { Row, type RowProps } from './row';
+import { makeStyles } from './theme';
+
+interface Props extends Pick<RowProps, 'title' | 'detail' | 'beside' | 'disabled'> {
+  checked: boolean;
+  onChange: (checked: boolean) => unknown;
+}
+
+export function CheckMark({ checked }: { checked: boolean }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.mark, checked && styles.on]}>
+      {checked && <Icon glyph={Check} tone="onAccent" size={16} strokeWidth={2.6} />}
+    </View>
+  );
+}
+
+const toggling = ({ checked, onChange, ...row }: Props) => ({
+  ...row,
+  'aria-label': row.title,
+  'aria-checked': checked,
+  accessibilityHint: row.detail ?? undefined,
+  onPress: () => onChange(!checked),
+});
+
+/** A checkbox named by its title. */
+export function CheckRow(props: Props) {
+  return (
+    <Row {...toggling(props)} role="checkbox" leading={<CheckMark checked={props.checked} />} />
+  );
+}
+
+export function SwitchRow(props: Props) {
+  const styles = useStyles();
+  const track = (
+    <View style={[styles.track, props.checked && styles.on]}>
+      <View style={[styles.thumb, props.checked && styles.thumbOn]} />
+    </View>
+  );
+  return <Row {...toggling(props)} role="switch" trailing={track} />;
+}
+
+const useStyles = makeStyles(({ colours }) => {
+  const ring = { height: 28, borderRadius: 14, borderWidth: 1.5, borderColor: colours.outline };
+  return {
+    mark: { ...ring, width: 28, alignItems: 'center', justifyContent: 'center' },
+    track: { ...ring, width: 48, paddingHorizontal: 3, justifyContent: 'center' },
+    on: { borderColor: colours.accent, backgroundColor: colours.accent },
+    thumb: { width: 19, height: 19, borderRadius: 10, backgroundColor: colours.outline },
+    thumbOn: { alignSelf: 'flex-end', backgroundColor: colours.onAccent },
+  };
+});

@@ -1,0 +1,114 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import {
+  addMonths,
+  eachDay,
+  monthOf,
+  monthSpan,
+  weekSpan,
+  type Day,
+  type Month,
+} from '../domain/day';
+import {
+  dayOfMonth,
+  formatMonth,
+  formatWeekdayDate,
+  weekdayName,
+  WEEKDAYS,
+} from '../domain/day-format';
+import { IconButton } from './button';
+import { Column, Line } from './layout';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface Props {
+  month: Month;
+  onChangeMonth: (month: Month) => void;
+  lastMonth?: Month;
+  renderDay: (day: Day) => ReactNode;
+}
+
+function weeksOf(month: Month): Day[][] {
+  const { first, last } = monthSpan(month);
+  const days = eachDay({ first: weekSpan(first).first, last: weekSpan(last).last });
+  return Array.from({ length: days.length / 7 }, (_, week) => days.slice(week * 7, week * 7 + 7));
+}
+
+export function MonthGrid({ month, onChangeMonth, lastMonth, renderDay }: Props) {
+  return (
+    <Column gap={2}>
+      <Line gap={0}>
+        <IconButton
+          label="Previous month"
+          icon={ChevronLeft}
+          onPress={() => onChangeMonth(addMonths(month, -1))}
+        />
+        <Column fill>
+          <Text variant="heading" centred aria-live="polite">
+            {formatMonth(month)}
+          </Text>
+        </Column>
+        <IconButton
+          label="Next month"
+          icon={ChevronRight}
+          disabled={lastMonth !== undefined && month >= lastMonth}
+          onPress={() => onChangeMonth(addMonths(month, 1))}
+        />
+      </Line>
+      <Line gap={2} aria-hidden>
+        {WEEKDAYS.map((weekday) => (
+          <Column key={weekday} fill>
+            <Text variant="small" centred>
+              {weekdayName(weekday).charAt(0)}
+            </Text>
+          </Column>
+        ))}
+      </Line>
+      {weeksOf(month).map((week) => (
+        <Line key={week[0]} gap={2}>
+          {week.map((day) => (
+            <Column key={day} fill>
+              {monthOf(day) === month && renderDay(day)}
+            </Column>
+          ))}
+        </Line>
+      ))}
+    </Column>
+  );
+}
+
+/** A date in a circle, filled when `marked`. */
+export function DayCell({
+  day,
+  marked,
+  ringed,
+  ...props
+}: TouchableProps & { day: Day; marked: boolean; ringed?: boolean }) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={formatWeekdayDate(day)} {...props}>
+      <View style={[styles.disc, ringed && styles.ringed, marked && styles.marked]}>
+        <Text variant="control" tone={marked ? 'onAccent' : 'text'}>
+          {dayOfMonth(day)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colours }) => ({
+  disc: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 34,
+    minHeight: 34,
+    borderRadius: 30,
+  },
+  ringed: { borderWidth: 1, borderColor: colours.outline },
+  marked: { borderColor: colours.accent, backgroundColor: colours.accent },
+}));

@@ -1,0 +1,17 @@
+import { DatabaseSync } from 'node:sqlite';
+
+import { localEntitlementService } from '../src/data/entitlement';
+import { nodeDriver } from '../src/platform/sql/node-driver';
+import type { Clock } from '../src/ports/clock';
+import type { Services } from '../src/state/services';
+import { CONTENT_DB } from '../tools/paths';
+
+export const testServices = (sqlite: DatabaseSync, clock: Clock): Services => ({
+  clock,
+  region: 'US',
+  createEntitlementService: localEntitlementService,
+  databases: {
+    openUser: async () => nodeDriver(sqlite),
+    openContent: async () => nodeDriver(new DatabaseSync(CONTENT_DB, { readOnly: true })),
+  },
+});
