@@ -16,8 +16,8 @@ const isPsalter = (bookId: number) => bookById(bookId).slug === 'psalms';
 
 function chapterVerses(bookId: number, chapter: number): VerseKey[] {
   if (!isPsalter(bookId)) return douayVerses(bookId, chapter);
-  return Array.from({ length: modernVerseCount(bookId, chapter) }, (_, index) =>
-    toDouay({ bookId, chapter, verse: index + 1 }),
+  return Array.from({ length: modernVerseCount(bookId, chapter) + 1 }, (_, verse) =>
+    toDouay({ bookId, chapter, verse }),
   ).flat();
 }
 
@@ -29,13 +29,16 @@ export function chapterRange(bookId: number, chapter: number): VerseRange {
   return { first: Math.min(...keys), last: Math.max(...keys) };
 }
 
-/** The modern verses that lie wholly in a Douay verse, or else those that it has a part of. */
+/** The first and last of the consecutive modern verses that answer to a Douay verse. */
 function modernSpan(key: VerseKey): [VerseAddress, VerseAddress] {
   const touched = toModern(key);
   const whole = touched.filter((address) => toDouay(address).length === 1);
   const [first, ...others] = whole.length > 0 ? whole : touched;
   if (!first) throw new RangeError(`The Bible has no verse ${key}.`);
-  return [first, others.at(-1) ?? first];
+  const following = others.filter(
+    ({ chapter, verse }, index) => chapter === first.chapter && verse === first.verse + index + 1,
+  );
+  return [first, following.at(-1) ?? first];
 }
 
 export function chapterOf(key: VerseKey): ChapterAddress {
@@ -43,9 +46,9 @@ export function chapterOf(key: VerseKey): ChapterAddress {
   return { bookId, chapter: isPsalter(bookId) ? modernSpan(key)[0].chapter : chapter };
 }
 
-/** The modern citation of a Douay verse: Psalm 22:1 is "Psalm 23:1". */
+/** The modern citation of a Douay verse: 22:1 is "Psalm 23:1". A heading cites its chapter. */
 export function citeVerse(key: VerseKey): string {
-  const [first, last] = modernSpan(key);
-  const from = pointAt(first.chapter, first.verse);
-  return formatCitation([{ bookId: first.bookId, from, to: pointAt(last.chapter, last.verse) }]);
+  const [{ bookId, chapter, verse }, last] = modernSpan(key);
+  const from = pointAt(chapter, verse || null);
+  return formatCitation([{ bookId, from, to: pointAt(chapter, last.verse || null) }]);
 }

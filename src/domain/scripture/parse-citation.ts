@@ -39,7 +39,7 @@ function parsePoint(text: string, chapter: number | null): CitationPoint | null 
 
 function parseRange(text: string, book: Book, chapter: number | null): CitationRange | null {
   const [start = '', end, ...extra] = text.split('-');
-  const first = parsePoint(start, book.chapterCount === 1 ? 1 : chapter);
+  const first = parsePoint(start, chapter ?? (book.chapterCount === 1 ? 1 : null));
   if (!first || extra.length > 0) return null;
   const to = end === undefined ? first : parsePoint(end, first.verse ? first.chapter : null);
   if (!to || (first.verse && !to.verse)) return null;

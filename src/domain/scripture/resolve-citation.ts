@@ -1,26 +1,16 @@
 import { bookById } from './books';
 import { pointAt, type Citation, type CitationRange } from './citation-range';
+import { douayVerses } from './douay-verses';
 import { formatCitation, formatDouayCitation } from './format-citation';
 import type { Passage } from './passage';
-import { splitVerseKey, verseKey, type VerseAddress, type VerseKey } from './verse-key';
-import { douayVerses } from './douay-verses';
-import { modernVerseCount, toDouay, toModern } from './verse-map';
+import { resolveVerse } from './resolve-verse';
+import { splitVerseKey, verseKey, type VerseKey } from './verse-key';
+import { modernVerseCount } from './verse-map';
 import { APPROXIMATE_BOOKS } from './verse-rules';
 
 export interface Resolution extends Omit<Passage, 'citation' | 'verses'> {
   /** Each once, in the cited order. */
   keys: VerseKey[];
-}
-
-/**
- * Many Bibles still end chapters where the Douay does. Such numbers (Joel 2:28, Malachi 4:2) are
- * unused in the lectionary's numbering, so they can only mean the Douay's verse.
- */
-function byOlderChapters({ bookId, chapter, verse }: VerseAddress): VerseKey[] {
-  const { slug, chapterCount } = bookById(bookId);
-  if (slug === 'psalms' || chapter > chapterCount) return [];
-  const key = verseKey(bookId, chapter, verse);
-  return toModern(key).some((modern) => modern.chapter !== chapter) ? [key] : [];
 }
 
 /** Adds a verse, or a whole chapter, lengthening the last range where it follows on. */
@@ -34,26 +24,26 @@ function append(ranges: CitationRange[], bookId: number, chapter: number, verse:
   else ranges.push({ bookId, from: point, to: point });
 }
 
-function resolveRange({ bookId, from, to }: CitationRange) {
+function resolveRange(range: CitationRange) {
+  const { bookId, from, to } = range;
   const keys: VerseKey[] = [];
+  const sameNumbers = new Set<VerseKey>();
   const missing: CitationRange[] = [];
-  let renumbered = false;
   for (let chapter = from.chapter; chapter <= to.chapter; chapter++) {
     const count = modernVerseCount(bookId, chapter) || douayVerses(bookId, chapter).length;
-    const first = (chapter === from.chapter && from.verse) || 1;
-    const last = (chapter === to.chapter && to.verse) || (count && Math.max(count, first));
+    const first = (chapter === from.chapter && from.verse) || 0;
+    const last = (chapter === to.chapter && to.verse) || Math.max(count, first);
     if (last === 0) append(missing, bookId, chapter, null);
     for (let verse = first; verse <= last; verse++) {
-      const address = { bookId, chapter, verse };
-      const mapped = toDouay(address);
-      const found = mapped.length > 0 ? mapped : byOlderChapters(address);
-      if (found.length === 0) append(missing, bookId, chapter, verse);
-      const sameNumber = verseKey(bookId, chapter, verse);
-      renumbered ||= found.some((key) => key !== sameNumber);
+      const found = resolveVerse({ bookId, chapter, verse }, range);
+      if (found.length > 0) sameNumbers.add(verseKey(bookId, chapter, verse));
+      else if (verse > 0) append(missing, bookId, chapter, verse);
       keys.push(...found);
     }
   }
-  return { book: bookById(bookId), keys, missing, renumbered };
+  const renumbered =
+    keys.some((key) => !sameNumbers.has(key)) || new Set(keys).size !== sameNumbers.size;
+  return { book: bookById(bookId), keys: keys.sort((a, b) => a - b), missing, renumbered };
 }
 
 function citeInDouay(keys: VerseKey[]): string {

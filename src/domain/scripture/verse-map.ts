@@ -5,9 +5,10 @@ import { splitVerseKey, verseKey, type VerseAddress, type VerseKey } from './ver
 import { VERSE_RULES } from './verse-rules';
 
 interface BookMap {
-  /** By modern chapter, then by verse. Index 0 is unused. */
+  /** By modern chapter, then by verse. */
   toDouay: Map<number, VerseKey[][]>;
   toModern: Map<VerseKey, VerseAddress[]>;
+  marks: Set<string>;
 }
 
 type Link = [modern: VerseAddress, douay: VerseKey];
@@ -37,14 +38,6 @@ function defaultLink(book: Book, key: VerseKey): Link {
   return [oneBehind ? { ...address, chapter: address.chapter + 1 } : address, key];
 }
 
-function applyOverlap(map: BookMap, rule: string): void {
-  const [, label, verse, direction] = /^(\w+):(\d+)([<>])$/.exec(rule) ?? [];
-  const keys = label && map.toDouay.get(chapterNumber(label))?.[Number(verse)];
-  if (!keys) return;
-  if (direction === '<') keys.unshift(Math.min(...keys) - 1);
-  else keys.push(Math.max(...keys) + 1);
-}
-
 function buildMap(book: Book): BookMap {
   const rules = VERSE_RULES[book.slug]?.match(/\S+/g) ?? [];
   const ruled = rules.flatMap((rule) => (rule.includes('=') ? linksOfRule(book.id, rule) : []));
@@ -53,14 +46,14 @@ function buildMap(book: Book): BookMap {
     .filter((key) => !ruledKeys.has(key))
     .map((key) => defaultLink(book, key));
 
-  const map: BookMap = { toDouay: new Map(), toModern: new Map() };
+  const marks = new Set(rules.filter((rule) => !rule.includes('=')));
+  const map: BookMap = { toDouay: new Map(), toModern: new Map(), marks };
   for (const [address, key] of ruled.concat(others)) {
     const verses = map.toDouay.get(address.chapter) ?? [];
     (verses[address.verse] ??= []).push(key);
     map.toDouay.set(address.chapter, verses);
     map.toModern.set(key, [...(map.toModern.get(key) ?? []), address]);
   }
-  for (const rule of rules) applyOverlap(map, rule);
   return map;
 }
 
@@ -72,10 +65,14 @@ const mapOf = (bookId: number) => (maps[bookId] ??= buildMap(bookById(bookId)));
 export const modernVerseCount = (bookId: number, chapter: number): number =>
   (mapOf(bookId).toDouay.get(chapter)?.length ?? 1) - 1;
 
-/** The Douay verses that hold a modern verse; none if it does not exist. */
+/** The Douay verses that answer to a modern verse; none if it does not exist. */
 export const toDouay = ({ bookId, chapter, verse }: VerseAddress): readonly VerseKey[] =>
   mapOf(bookId).toDouay.get(chapter)?.[verse] ?? [];
 
-/** The modern verses that answer to a Douay verse, overlaps aside; none if it does not exist. */
+/** The modern verses that answer to a Douay verse; none if it does not exist. */
 export const toModern = (key: VerseKey): readonly VerseAddress[] =>
   mapOf(splitVerseKey(key).bookId).toModern.get(key) ?? [];
+
+/** Whether the rules mark a modern verse with `<`, `>` or a break such as `|b`. */
+export const hasMark = ({ bookId, chapter, verse }: VerseAddress, mark: string): boolean =>
+  mapOf(bookId).marks.has(`${chapter}:${verse}${mark}`);

@@ -10,6 +10,8 @@ import { SIRACH } from './sirach';
  * - `3:19-24=4:1-6`: modern on the left, Douay on the right. Spans of one length pair off verse
  *   by verse; otherwise each verse on the left is all of those on the right.
  * - `8:7>`: this modern verse ends in the next Douay verse. `8:7<`: it starts in the one before.
+ * - `63:19|b`: this verse passes into the second of its Douay verses at part b.
+ * - Modern verse 0 is what only the Douay numbers, such as a heading. It comes with its chapter.
  *
  * A Douay verse that is on the right of no rule keeps its number.
  */
