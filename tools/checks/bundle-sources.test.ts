@@ -9,8 +9,9 @@ function faultsOf(sourcesByPlatform) {
   const exported = mkdtempSync(path.join(tmpdir(), 'maps-'));
   for (const [platform, sources] of Object.entries(sourcesByPlatform)) {
     const folder = path.join(exported, '_expo/static/js', platform);
+    const sections = sources.map((source) => ({ map: { sources: [source] } }));
     mkdirSync(folder, { recursive: true });
-    writeFileSync(path.join(folder, 'index.js.map'), JSON.stringify({ sources }));
+    writeFileSync(path.join(folder, 'index.js.map'), JSON.stringify({ sections }));
   }
   const faults = bundleFaults(exported, '/project');
   rmSync(exported, { recursive: true });

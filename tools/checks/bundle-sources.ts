@@ -4,6 +4,11 @@ import path from 'node:path';
 const PLATFORMS = ['ios', 'android', 'web'];
 const NEVER_SHIPPED = /^(dev|test|e2e|tools|node_modules\/dev)\/|^src\/.*\.test\.tsx?$/;
 
+type SourceMap = { sources: string[] } | { sections: { map: SourceMap }[] };
+
+const listedIn = (map: SourceMap): string[] =>
+  'sections' in map ? map.sections.flatMap((section) => listedIn(section.map)) : map.sources;
+
 /** Metro names a source from the project's root ("/src/start.tsx") or by its full path. */
 function projectPath(source: string, root: string): string {
   const inProject = source.startsWith(root + path.sep) ? source.slice(root.length) : source;
@@ -12,10 +17,8 @@ function projectPath(source: string, root: string): string {
 
 function sourcesOf(pattern: string, exported: string, root: string): string[] {
   return globSync(pattern, { cwd: exported }).flatMap((file) => {
-    const map = JSON.parse(readFileSync(path.join(exported, file), 'utf8')) as {
-      sources: string[];
-    };
-    return map.sources.map((source) => projectPath(source, root));
+    const map = JSON.parse(readFileSync(path.join(exported, file), 'utf8')) as SourceMap;
+    return listedIn(map).map((source) => projectPath(source, root));
   });
 }
 
