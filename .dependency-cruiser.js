@@ -49,11 +49,9 @@ const rules = [
   },
   {
     name: 'ui-knows-only-domain-types',
-    comment: 'The date picker also needs to count and name days.',
     from: { path: folders('ui'), pathNot: TESTS },
     to: {
       path: folders('domain'),
-      pathNot: '^src/domain/day(-format)?\\.ts$',
       dependencyTypesNot: ['type-only'],
     },
   },

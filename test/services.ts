@@ -4,7 +4,7 @@ import { localEntitlementService } from '../src/data/entitlement';
 import { nodeDriver } from '../src/platform/sql/node-driver';
 import type { Clock } from '../src/ports/clock';
 import type { Services } from '../src/state/services';
-import { CONTENT_DB } from '../tools/paths';
+import { CONTENT_DB_FILE } from '../tools/paths';
 
 export const testServices = (sqlite: DatabaseSync, clock: Clock): Services => ({
   clock,
@@ -12,6 +12,6 @@ export const testServices = (sqlite: DatabaseSync, clock: Clock): Services => ({
   createEntitlementService: localEntitlementService,
   databases: {
     openUser: async () => nodeDriver(sqlite),
-    openContent: async () => nodeDriver(new DatabaseSync(CONTENT_DB, { readOnly: true })),
+    openContent: async () => nodeDriver(new DatabaseSync(CONTENT_DB_FILE, { readOnly: true })),
   },
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { momentAt } from '../../test/fake-clock';
 import { addDays, daysBetween, isDay, monthOf, monthSpan, weekdayOf, weekSpan } from './day';
@@ -6,8 +6,8 @@ import { stampAt } from './moment';
 
 const anyDay = fc.integer({ min: 0, max: 30_000 }).map((count) => addDays('2000-01-01', count));
 
-test('adding days and counting them agree', () => {
-  fc.assert(
+test('adding days and counting them agree', async () => {
+  await fc.assert(
     fc.property(anyDay, fc.integer({ min: -5000, max: 5000 }), (day, count) => {
       expect(daysBetween(day, addDays(day, count))).toBe(count);
       expect(weekdayOf(addDays(day, count * 7))).toBe(weekdayOf(day));
@@ -15,8 +15,8 @@ test('adding days and counting them agree', () => {
   );
 });
 
-test('a day lies within its week and its month', () => {
-  fc.assert(
+test('a day lies within its week and its month', async () => {
+  await fc.assert(
     fc.property(anyDay, (day) => {
       for (const { first, last } of [weekSpan(day), monthSpan(monthOf(day))]) {
         expect(first <= day && day <= last).toBe(true);

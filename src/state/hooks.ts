@@ -25,3 +25,6 @@ export function useNotice() {
     [dispatch],
   );
 }
+
+/** The ports that the entry point handed in. */
+export const useServices = () => useAppDispatch()((_dispatch, _getState, { services }) => services);

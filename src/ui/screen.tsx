@@ -85,7 +85,6 @@ export function Screen({ title, eyebrow, subtitle, children, ...frame }: FramePr
   );
 }
 
-/** `column` is also the content style of a list inside `ScreenFrame`. */
 export const useScreenStyles = makeStyles(({ colours }) => {
   const centred = { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' } as const;
   return {
@@ -93,6 +92,7 @@ export const useScreenStyles = makeStyles(({ colours }) => {
     bar: { ...centred, paddingTop: 8, paddingHorizontal: 8 },
     barWithoutArrow: { minHeight: 28, paddingLeft: PAGE_MARGIN },
     column: { ...centred, paddingHorizontal: PAGE_MARGIN, paddingTop: 2, paddingBottom: 32 },
+    listColumn: { ...centred, flex: 1 },
     spaced: { gap: 12 },
     footer: { ...centred, paddingHorizontal: PAGE_MARGIN, paddingVertical: 12 },
   };

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { bonsaiStage, crossJourney, cupFill, gardenPlants } from './rules';
 
@@ -11,8 +11,8 @@ test.each([
   expect(cupFill(checks, targeted)).toBe(fill);
 });
 
-test('the Cross Journey loses no day', () => {
-  fc.assert(
+test('the Cross Journey loses no day', async () => {
+  await fc.assert(
     fc.property(fc.nat(20_000), (credited) => {
       const { tier, days } = crossJourney(credited);
       expect((tier - 1) * 40 + days).toBe(credited);

@@ -15,8 +15,8 @@ test.each([
   expect(foldText(text)).toBe(folded);
 });
 
-test('folded text folds to itself', () => {
-  fc.assert(
+test('folded text folds to itself', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'grapheme' }), (text) => {
       expect(foldText(foldText(text))).toBe(foldText(text));
     }),

@@ -8,7 +8,7 @@ import { plural } from '../../domain/plural';
 import { useSetTickMutation, useTickedDaysQuery } from '../../state/habits';
 import { useToday } from '../../state/hooks';
 import { Card } from '../../ui/card';
-import { DayCell, MonthGrid } from '../../ui/month-grid';
+import { DayCell, MonthGrid } from '../../widgets/month-grid';
 import { Text } from '../../ui/text';
 
 export function HabitHistory({ habit }: { habit: Habit }) {

@@ -9,7 +9,7 @@ import { formatWeekdayDate } from '../../domain/day-format';
 import { useToday } from '../../state/hooks';
 import { useLiturgicalDay, useMasses } from '../../state/liturgy';
 import { IconButton } from '../../ui/button';
-import { DatePicker } from '../../ui/date-picker';
+import { DatePicker } from '../../widgets/date-picker';
 import { NotFound } from '../../ui/not-found';
 import { Screen } from '../../ui/screen';
 import { Loaded } from '../../widgets/loaded';

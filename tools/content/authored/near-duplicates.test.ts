@@ -11,9 +11,9 @@ test('a text with only its name changed is a near-duplicate, and another prayer 
   expect(nearDuplicates(texts, (text) => text)).toEqual([[texts[0], texts[2]]]);
 });
 
-test('the index finds exactly the pairs that comparing every pair would', () => {
+test('the index finds exactly the pairs that comparing every pair would', async () => {
   const words = fc.uniqueArray(fc.constantFrom(...'abcdefg'), { minLength: 1 });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(words), (lists) => {
       const sets = lists.map((list) => new Set(list));
       const expected = sets.flatMap((a, i) =>

@@ -19,11 +19,11 @@ import {
   weekdayName,
   WEEKDAYS,
 } from '../domain/day-format';
-import { IconButton } from './button';
-import { Column, Line } from './layout';
-import { Text } from './text';
-import { makeStyles } from './theme';
-import { Touchable, type TouchableProps } from './touchable';
+import { IconButton } from '../ui/button';
+import { Column, Line } from '../ui/layout';
+import { Text } from '../ui/text';
+import { makeStyles } from '../ui/theme';
+import { Touchable, type TouchableProps } from '../ui/touchable';
 
 interface Props {
   month: Month;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { addMonths, monthOf, type Day } from '../domain/day';
-import { Button } from './button';
-import { Dialog } from './dialog';
-import { Line } from './layout';
+import { Button } from '../ui/button';
+import { Dialog } from '../ui/dialog';
+import { Line } from '../ui/layout';
 import { DayCell, MonthGrid } from './month-grid';
 
 interface Props {

@@ -1,0 +1,4 @@
+export interface PlanTables {
+  readingPlan: { id: string; title: string };
+  episode: { id: string; position: number; title: string };
+}

@@ -1,9 +1,0 @@
-export interface StudyTables {
-  commentary: {
-    id: number;
-    source: 'catena' | 'haydock' | 'challoner';
-    firstKey: number;
-    lastKey: number;
-    text: string;
-  };
-}
