@@ -6,7 +6,7 @@ import { claim, openContent, openUser, progress, storedText, test } from './supp
 const AMEN = [{ text: 'Amen' }];
 
 test.beforeEach(async ({ page, site }) => {
-  await page.goto(site.url);
+  await expect(page).toHaveURL(site.url);
   expect(await claim(page)).toBe(true);
 });
 

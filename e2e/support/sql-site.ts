@@ -16,7 +16,7 @@ function sampleDatabase(path) {
 
 /** The built workers on a bare page, beside a database whose download a test can spoil. */
 export const test = base.extend({
-  site: async ({}, provide, testInfo) => {
+  site: async ({ page }, provide, testInfo) => {
     const database = sampleDatabase(testInfo.outputPath('content.db'));
     const half = database.subarray(0, 2 ** 20);
     const deliveries = {
@@ -42,6 +42,7 @@ export const test = base.extend({
       delivery: 'whole',
       downloads: 0,
     };
+    await page.goto(site.url);
     await provide(site);
     server.close().closeAllConnections();
   },
