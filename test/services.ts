@@ -8,6 +8,7 @@ import { CONTENT_DB_FILE } from '../tools/paths';
 
 export const testServices = (sqlite: DatabaseSync, clock: Clock): Services => ({
   clock,
+  voice: { findSpeaker: async () => null },
   region: 'US',
   createEntitlementService: localEntitlementService,
   databases: {

@@ -4,12 +4,14 @@ import { localEntitlementService } from '../data/entitlement';
 import type { Services } from '../state/services';
 import { systemClock } from './clock';
 import { databases } from './sql/databases';
+import { deviceVoice } from './voice';
 
 /** The real services, which both entry points start from. */
 export function createServices(): Services {
   return {
     databases,
     clock: systemClock,
+    voice: deviceVoice,
     region: getLocales()[0].regionCode,
     createEntitlementService: localEntitlementService,
   };

@@ -2,11 +2,13 @@ import type { UserDb } from '../data/user-db';
 import type { Clock } from '../ports/clock';
 import type { EntitlementService } from '../ports/entitlement-service';
 import type { Databases } from '../ports/sql';
+import type { Voice } from '../ports/voice';
 
 /** What an entry point hands to `start`. */
 export interface Services {
   databases: Databases;
   clock: Clock;
+  voice: Voice;
   /** The device's ISO 3166 region, such as "US", if it has one. */
   region: string | null;
   createEntitlementService(user: UserDb, clock: Clock): EntitlementService;
