@@ -1,13 +1,9 @@
-import type { CommentarySource } from '../../domain/commentary/note';
-import type { VerseKey } from '../../domain/scripture/verse-key';
+import type { Note } from '../../domain/commentary/note';
 
 export interface CommentaryTables {
-  commentary: {
-    id: number;
-    source: CommentarySource;
-    firstKey: VerseKey;
-    lastKey: VerseKey;
-    author: string | null;
-    text: string;
-  };
+  /** Ids rise through the Bible. They change between builds, so nothing may keep one. */
+  commentary: Note;
+  bookIntroductions: { bookId: number; text: string };
+  /** By the reader's chapters, so the Psalms have their modern numbers. */
+  chapterSummaries: { bookId: number; chapter: number; text: string };
 }

@@ -11,3 +11,10 @@ export interface Note {
   author: string | null;
   text: string;
 }
+
+/** Each is of its time, so it is shown with its date. */
+export const COMMENTARY_SOURCES: Record<CommentarySource, { name: string; date: string }> = {
+  catena: { name: 'Catena Aurea', date: '13th century, translated 1841–45' },
+  haydock: { name: 'Haydock', date: '1811–14' },
+  challoner: { name: 'Challoner', date: '1749–52' },
+};
