@@ -8,5 +8,5 @@ module.exports = {
   scheme: expo.scheme,
   userInterfaceStyle: expo.userInterfaceStyle,
   platforms: ['web', 'ios', 'android'],
-  web: { ...expo.web, favicon: `../${expo.web.favicon}` },
+  web: { output: expo.web.output },
 };

@@ -12,3 +12,4 @@ cpSync(require.resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'), `${OUTPUT}/sqlit
 
 // Expo serves no folder outside a project's root, so the dev project gets a copy.
 cpSync('public', 'dev/.expo/public', { recursive: true });
+cpSync('assets/images/favicon.png', 'dev/.expo/public/favicon.ico');
