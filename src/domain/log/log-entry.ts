@@ -1,0 +1,58 @@
+import * as v from 'valibot';
+
+import { isDay, type Day } from '../day';
+
+export const LOG_TYPES = ['mass', 'service', 'charity'] as const;
+
+export type LogType = (typeof LOG_TYPES)[number];
+
+export const LOG_TYPE_LABELS: Record<LogType, string> = {
+  mass: 'Mass',
+  service: 'Service',
+  charity: 'Charity',
+};
+
+const LONGEST_NOTE = 500;
+
+const HOURS_RANGE = 'Hours must be more than 0 and no more than 24.';
+
+/** What a stored entry holds. Its day may lie ahead of today, as after a flight west. */
+export const LogEntrySchema = v.object({
+  type: v.picklist(LOG_TYPES),
+  day: v.custom<Day>(isDay, 'Choose a date.'),
+  hours: v.pipe(v.number(), v.gtValue(0, HOURS_RANGE), v.maxValue(24, HOURS_RANGE)),
+  note: v.pipe(
+    v.string(),
+    v.check(
+      (note) => note.length <= 2 * LONGEST_NOTE && [...note].length <= LONGEST_NOTE,
+      `A note can have at most ${LONGEST_NOTE} characters.`,
+    ),
+  ),
+});
+
+/** An entry as it is typed into the form. */
+export function logDraftSchema(latestDay: Day) {
+  const { type, day, hours, note } = LogEntrySchema.entries;
+  return v.object({
+    type,
+    day: v.pipe(day, v.maxValue(latestDay, 'The date cannot be in the future.')),
+    hours: v.pipe(
+      v.string(),
+      // Many keypads offer only a decimal comma, and some type full-width digits.
+      v.transform((typed) => typed.normalize('NFKC').trim().replace(',', '.')),
+      v.regex(/^-?(\d+(\.\d*)?|\.\d+)$/, 'Enter the hours as a number, such as 2 or 1.5.'),
+      v.transform((typed) => Number(typed)),
+      hours,
+      v.transform((exact) => Math.max(1, Math.round(exact * 100)) / 100),
+    ),
+    note: v.pipe(v.string(), v.trim(), note),
+    communion: v.boolean(),
+  });
+}
+
+export type LogDraft = v.InferInput<ReturnType<typeof logDraftSchema>>;
+
+export interface LogEntry extends v.InferOutput<typeof LogEntrySchema> {
+  id: string;
+  communion: boolean;
+}
