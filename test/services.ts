@@ -5,9 +5,11 @@ import { nodeDriver } from '../src/platform/sql/node-driver';
 import type { Clock } from '../src/ports/clock';
 import type { Services } from '../src/state/services';
 import { CONTENT_DB_FILE } from '../tools/paths';
+import { fakeFiles } from './fake-files';
 
 export const testServices = (sqlite: DatabaseSync, clock: Clock): Services => ({
   clock,
+  files: fakeFiles(),
   voice: { findSpeaker: async () => null },
   region: 'US',
   createEntitlementService: localEntitlementService,

@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import { localEntitlementService } from '../data/entitlement';
 import type { Services } from '../state/services';
 import { systemClock } from './clock';
+import { deviceFiles } from './files';
 import { databases } from './sql/databases';
 import { deviceVoice } from './voice';
 
@@ -11,6 +12,7 @@ export function createServices(): Services {
   return {
     databases,
     clock: systemClock,
+    files: deviceFiles,
     voice: deviceVoice,
     region: getLocales()[0].regionCode,
     createEntitlementService: localEntitlementService,

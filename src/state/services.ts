@@ -1,6 +1,7 @@
 import type { UserDb } from '../data/user-db';
 import type { Clock } from '../ports/clock';
 import type { EntitlementService } from '../ports/entitlement-service';
+import type { Files } from '../ports/files';
 import type { Databases } from '../ports/sql';
 import type { Voice } from '../ports/voice';
 
@@ -8,6 +9,7 @@ import type { Voice } from '../ports/voice';
 export interface Services {
   databases: Databases;
   clock: Clock;
+  files: Files;
   voice: Voice;
   /** The device's ISO 3166 region, such as "US", if it has one. */
   region: string | null;
