@@ -28,7 +28,7 @@ export function readBook(textsDir: string, book: Book): ScriptureTables['verse']
     .trim()
     .split('\n')
     .map((line) => v.parse(Line, JSON.parse(line)))
-    .concat(book.slug === 'psalms' ? readRestOfPsalmNine(textsDir) : [])
+    .concat(book.slug === 'psalms' ? readRestOfPsalmNine(textsDir, book) : [])
     .map(({ chapter, verse, text }) => ({
       key: verseKey(book.id, chapter, verse),
       text: withoutReference(text),

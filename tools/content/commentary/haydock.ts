@@ -1,0 +1,60 @@
+import { verseKey, type VerseKey } from '../../../src/domain/scripture/verse-key';
+import { readUsfm, type UsfmLine } from '../scripture/usfm';
+import { haydockText } from './haydock-text';
+import { verseFinder } from './place-note';
+import type { NewNote, Source } from './source';
+
+const KEY = /^(?:\+ \\fr )?(?:(?:\d+|<>):(\d+)(?:-+(\d+))?|N\.B\.)\s*(?=\\f[kt])/;
+/** A sub-note that has come loose from its note, and stands at the end of the chapter. */
+const LOOSE_KEY = /^\[\d\] (?=Ver\. (\d+))/;
+const INTRODUCTION_MARKERS = ['im', 'ip', 'iq'];
+
+/** The notes on these psalms count from 1 again after so many verses. */
+const PSALM_RESTARTS: Record<number, number> = { 9: 21, 113: 8 };
+
+const note = (firstKey: VerseKey, lastKey: VerseKey, usfm: string): NewNote => ({
+  source: 'haydock',
+  firstKey,
+  lastKey,
+  author: null,
+  text: haydockText(usfm),
+});
+
+function chapterNotes(source: Source, lines: UsfmLine[], chapter: number): NewNote[] {
+  const find = verseFinder(source, lines, chapter);
+  const restart = (source.book.slug === 'psalms' && PSALM_RESTARTS[chapter]) || 0;
+  const notes: NewNote[] = [];
+  let previous = 0;
+  let offset = 0;
+  for (const { marker, text, verse: lastVerse } of lines) {
+    if (!['f', '', ...INTRODUCTION_MARKERS].includes(marker)) continue;
+    const key = KEY.exec(text) ?? LOOSE_KEY.exec(text);
+    if (!key) {
+      source.unplaced(`chapter ${chapter}: ${text}`);
+      continue;
+    }
+    const first = Number(key[1] ?? lastVerse);
+    if (first < previous) offset = restart;
+    previous = first;
+    const firstKey = find(first + offset);
+    const lastKey = key[2] ? find(Number(key[2]) + offset) : firstKey;
+    notes.push(note(firstKey, Math.max(firstKey, lastKey), text.slice(key[0].length)));
+  }
+  return notes;
+}
+
+/** The introduction to the book follows the notes on its first verse. */
+export function readHaydock(source: Source): NewNote[] {
+  const lines = readUsfm(source.textsDir, 'haydock', source.book);
+  const chapters = Map.groupBy(lines, ({ chapter }) => chapter);
+  const notes = [...chapters].flatMap(([chapter, own]) =>
+    chapter ? chapterNotes(source, own, chapter) : [],
+  );
+  const introduction = lines
+    .filter(({ chapter, marker }) => !chapter && ['f', ...INTRODUCTION_MARKERS].includes(marker))
+    .map(({ text }) => text.replace(KEY, 'On the prologue: '));
+  if (introduction.length === 0) return notes;
+  const opening = verseKey(source.book.id, 1, 1);
+  const text = ['Introduction to the book.', ...introduction].join(' --- ');
+  return [...notes, note(opening, opening, text)];
+}

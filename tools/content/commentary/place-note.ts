@@ -1,0 +1,40 @@
+import { douayVerses } from '../../../src/domain/scripture/douay-verses';
+import { verseKey, type VerseKey } from '../../../src/domain/scripture/verse-key';
+import { versesOf, type UsfmLine } from '../scripture/usfm';
+import type { Source } from './source';
+
+const SAME_VERSE = 0.6;
+
+const wordsOf = (text = '') => new Set(text.toLowerCase().match(/[a-z]{3,}/g));
+
+/**
+ * Gives the Douay verse that an edition means by a number. Editions divide some chapters
+ * differently, so a verse's words decide, and not its number. Verse 0 is the chapter's opening.
+ */
+export function verseFinder(source: Source, lines: readonly UsfmLine[], chapter: number) {
+  const { book, verses } = source;
+  const keys = douayVerses(book.id, chapter);
+  const editionVerses = versesOf(lines, chapter);
+
+  return (verse: number): VerseKey => {
+    const numbered = verseKey(book.id, chapter, verse);
+    const nearest = Math.min(Math.max(numbered, keys[0]!), keys.at(-1)!);
+    const theirs = wordsOf(editionVerses.get(verse));
+    const compare = (key: VerseKey) => {
+      const ours = wordsOf(verses.get(key));
+      const shared = [...theirs].filter((word) => ours.has(word)).length;
+      return { key, ofTheirs: shared / theirs.size, ofOurs: shared / ours.size };
+    };
+    const same = compare(nearest);
+    const [better] =
+      Math.max(same.ofTheirs, same.ofOurs) >= SAME_VERSE
+        ? []
+        : keys
+            .map(compare)
+            .filter(({ ofTheirs }) => ofTheirs >= SAME_VERSE)
+            .sort((a, b) => b.ofTheirs + b.ofOurs - a.ofTheirs - a.ofOurs);
+    const key = better?.key ?? nearest;
+    if (verse > 0 && key !== numbered) source.moved(`${chapter}:${verse}`, key);
+    return key;
+  };
+}
