@@ -1,11 +1,16 @@
-import type { Stamp } from '../../domain/moment';
-import { finishPractice } from '../habits/practices';
+import { sql } from 'kysely';
+
+import type { ChaptersByBook } from '../../domain/bible/atlas';
+import type { Day } from '../../domain/day';
+import type { Instant, Stamp } from '../../domain/moment';
+import type { ChapterAddress } from '../../domain/scripture/chapters';
+import { finishPractice, withdrawPractice } from '../habits/practices';
 import type { UserDb } from '../user-db';
 
 /** Rereading adds today's row and leaves the earlier day's. */
 export async function markChapterRead(
   user: UserDb,
-  { bookId, chapter }: { bookId: number; chapter: number },
+  { bookId, chapter }: ChapterAddress,
   now: Stamp,
 ) {
   await user
@@ -14,4 +19,67 @@ export async function markChapterRead(
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   await finishPractice(user, 'scripture', now);
+}
+
+/** A tick that this reading made goes with it, or passes to the day's next reading. */
+async function withdrawTick(user: UserDb, { day, readAt }: { day: Day; readAt: Instant }) {
+  const madeTheTick = await user
+    .selectFrom('habitCheck')
+    .select('id')
+    .where((row) => row.and({ day, doneAt: readAt, automatic: 1 }))
+    .executeTakeFirst();
+  if (!madeTheTick) return;
+  await withdrawPractice(user, 'scripture', day);
+  const { rows } = await sql<{ at: Instant }>`
+    SELECT readAt AS at FROM chapterRead WHERE day = ${day}
+    UNION ALL SELECT doneAt FROM planDayDone WHERE day = ${day}
+    UNION ALL SELECT doneAt FROM episodeDone WHERE day = ${day}
+    ORDER BY at LIMIT 1`.execute(user);
+  if (rows[0]) await finishPractice(user, 'scripture', { day, at: rows[0].at });
+}
+
+/** The ticks of earlier days stay as they are. */
+export async function unmarkChapter(
+  user: UserDb,
+  { bookId, chapter, todayOnly }: ChapterAddress & { todayOnly: boolean },
+  now: Stamp,
+) {
+  const removed = await user
+    .deleteFrom('chapterRead')
+    .where((row) => row.and({ bookId, chapter, ...(todayOnly && { day: now.day }) }))
+    .returning(['day', 'readAt'])
+    .execute();
+  const today = removed.find(({ day }) => day === now.day);
+  if (today) await withdrawTick(user, today);
+}
+
+/** The days on which a chapter was read, latest first. `alone`: nothing else was recorded then. */
+export async function listChapterReadings(user: UserDb, { bookId, chapter }: ChapterAddress) {
+  const rows = await user
+    .selectFrom('chapterRead')
+    .innerJoin('activeDay', 'activeDay.day', 'chapterRead.day')
+    .select(['chapterRead.day', 'records'])
+    .where((row) => row.and({ bookId, chapter }))
+    .orderBy('chapterRead.day', 'desc')
+    .execute();
+  return rows.map(({ day, records }) => ({ day, alone: records === 1 }));
+}
+
+export async function listChaptersRead(user: UserDb, bookId: number): Promise<number[]> {
+  const rows = await user
+    .selectFrom('chapterRead')
+    .select('chapter')
+    .distinct()
+    .where('bookId', '=', bookId)
+    .execute();
+  return rows.map((row) => row.chapter);
+}
+
+export async function countChaptersByBook(user: UserDb): Promise<ChaptersByBook> {
+  const rows = await user
+    .selectFrom('chapterRead')
+    .select(['bookId', sql<number>`count(DISTINCT chapter)`.as('chapters')])
+    .groupBy('bookId')
+    .execute();
+  return Object.fromEntries(rows.map(({ bookId, chapters }) => [bookId, chapters]));
 }

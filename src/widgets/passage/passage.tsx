@@ -1,45 +1,28 @@
-import { Text as Span } from 'react-native';
+import { useMemo } from 'react';
 
+import { inTheDouay } from '../../domain/bible/names';
+import { numberPassage } from '../../domain/bible/numbering';
 import type { Passage as ResolvedPassage } from '../../domain/scripture/passage';
 import { usePassageQuery } from '../../state/passage';
-import { Card } from '../../ui/card';
-import { FONTS } from '../../ui/fonts';
 import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { makeStyles } from '../../ui/theme';
 import { Loaded } from '../loaded';
+import { Unavailable } from './unavailable';
+import { Verses } from './verses';
 
-function Unavailable({ citation }: { citation: string }) {
-  const hasBible = usePassageQuery('Genesis 1:1').data?.verses.length !== 0;
+function PassageText({ passage }: { passage: ResolvedPassage }) {
+  const { unavailable, douayCitation, approximate } = passage;
+  const verses = useMemo(() => numberPassage(passage), [passage]);
   return (
-    <Card>
-      <Text variant="label">Passage unavailable</Text>
-      <Text tone="quiet">
-        {hasBible
-          ? `“${citation}” was not found in this Bible.`
-          : `“${citation}” cannot be shown, because this copy of the app was built without the Bible’s text.`}
-      </Text>
-    </Card>
-  );
-}
-
-function Verses({ passage }: { passage: ResolvedPassage }) {
-  const styles = useStyles();
-  const { verses, unavailable, douayCitation, approximate } = passage;
-  return (
-    <Column gap={8}>
-      {douayCitation && <Text variant="caption">{douayCitation} in the Douay-Rheims</Text>}
+    <Column gap={6}>
+      {douayCitation && <Text variant="caption">{inTheDouay(douayCitation)}</Text>}
       {approximate && (
         <Text variant="caption">
-          The Douay-Rheims has another form of this book, so these are the nearest verses.
+          The Douay-Rheims has another form of this book, so these are the nearest verses, under its
+          own numbers.
         </Text>
       )}
-      {verses.map(({ key, verse, text }) => (
-        <Text key={key} testID="verse" variant="reading">
-          <Span style={styles.number}>{verse}&nbsp;&nbsp;</Span>
-          {text}
-        </Text>
-      ))}
+      <Verses verses={verses} />
       {unavailable.length > 0 && (
         <Text variant="rubric">Unavailable: {unavailable.join('; ')}</Text>
       )}
@@ -53,7 +36,7 @@ export function Passage({ citation }: { citation: string }) {
     <Loaded query={usePassageQuery(citation)}>
       {(passage) =>
         passage.verses.length > 0 ? (
-          <Verses passage={passage} />
+          <PassageText key={citation} passage={passage} />
         ) : (
           <Unavailable citation={citation} />
         )
@@ -61,7 +44,3 @@ export function Passage({ citation }: { citation: string }) {
     </Loaded>
   );
 }
-
-const useStyles = makeStyles(({ colours, textScale }) => ({
-  number: { fontFamily: FONTS.controlMedium, fontSize: 12 * textScale, color: colours.accent },
-}));

@@ -1,0 +1,94 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { StyleSheet } from 'react-native';
+
+import { findChapter } from '../../../domain/bible/addresses';
+import { chapterTitle } from '../../../domain/bible/names';
+import { bookById, type Book } from '../../../domain/scripture/books';
+import type { ChapterAddress } from '../../../domain/scripture/chapters';
+import { useChapterVersesQuery } from '../../../state/bible';
+import { useChapterSummaryQuery } from '../../../state/commentary';
+import { Icon } from '../../../ui/icon';
+import { Column } from '../../../ui/layout';
+import { NotFound } from '../../../ui/not-found';
+import { ScreenFrame, useScreenStyles } from '../../../ui/screen';
+import { Text } from '../../../ui/text';
+import { TOUCH_TARGET } from '../../../ui/theme';
+import { Touchable } from '../../../ui/touchable';
+import { Loaded } from '../../../widgets/loaded';
+import { Unavailable } from '../../../widgets/passage/unavailable';
+import { ReadingSizeButton } from '../../../widgets/reading-size';
+import { bookRoute } from '../book-route';
+import { SearchButton } from '../search-button';
+import { ChapterBar } from './chapter-bar';
+import { ChapterPage } from './chapter-page';
+
+function RunningHead({ book }: { book: Book }) {
+  return (
+    <Touchable
+      aria-label={`Chapters of ${book.name}`}
+      onPress={() => router.dismissTo(bookRoute(book))}
+      style={styles.runningHead}
+    >
+      <Text variant="eyebrow" numberOfLines={1} style={styles.name}>
+        {book.name}
+      </Text>
+      <Icon glyph={ChevronDown} tone="accent" size={14} strokeWidth={2} />
+    </Touchable>
+  );
+}
+
+function Reader({ address, linkedKey }: { address: ChapterAddress; linkedKey: number }) {
+  const { column } = useScreenStyles();
+  const book = bookById(address.bookId);
+  const query = useChapterVersesQuery(address);
+  const summary = useChapterSummaryQuery(address);
+  // The verses wait for the summary, which would otherwise push them down as it came.
+  const page = summary.isLoading ? { ...query, currentData: undefined } : query;
+  return (
+    <ScreenFrame
+      parent={bookRoute(book)}
+      bar={<RunningHead book={book} />}
+      actions={
+        <>
+          <ReadingSizeButton />
+          <SearchButton />
+        </>
+      }
+    >
+      <Column fill>
+        <Loaded query={page}>
+          {(verses) =>
+            verses.length > 0 ? (
+              <ChapterPage
+                key={`${chapterTitle(address)} ${linkedKey}`}
+                {...address}
+                verses={verses}
+                summary={summary.currentData}
+                linkedKey={linkedKey}
+              />
+            ) : (
+              <Column style={column}>
+                <Unavailable citation={chapterTitle(address)} />
+              </Column>
+            )
+          }
+        </Loaded>
+      </Column>
+      <ChapterBar address={address} />
+    </ScreenFrame>
+  );
+}
+
+export function ReaderScreen() {
+  const { book, chapter, verse } = useLocalSearchParams();
+  const address = findChapter(String(book), String(chapter));
+  if (!address) return <NotFound what="chapter" parent="/bible" />;
+  return <Reader address={address} linkedKey={Number(verse)} />;
+}
+
+const styles = StyleSheet.create({
+  // Two buttons stand on its right and one on its left.
+  runningHead: { flexDirection: 'row', alignItems: 'center', gap: 4, marginLeft: TOUCH_TARGET },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,1 @@
+export const returnFocus = (control: HTMLElement) => control.focus({ preventScroll: true });
