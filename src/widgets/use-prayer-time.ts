@@ -1,55 +1,46 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { newId } from '../domain/id';
-import type { Instant } from '../domain/moment';
+import { createStopwatch, type PrayerTime } from '../domain/prayer/stopwatch';
 import { useServices } from '../state/hooks';
 
-export interface PrayerTime {
-  id: string;
-  startedAt: Instant;
-  seconds: number;
-}
+const LONGEST_ON_A_PAGE = 15 * 60;
 
-/** Counts the time for which this screen is in front of the person. Call the result to read it. */
-export function usePrayerTime(resumed?: PrayerTime): () => PrayerTime {
+/**
+ * Counts the time for which this screen is in front of the person. Call the result to read it.
+ * At most `longestSilence` seconds count between two readings.
+ */
+export function usePrayerTime(
+  resumed?: PrayerTime,
+  longestSilence = LONGEST_ON_A_PAGE,
+): () => PrayerTime {
   const { clock } = useServices();
-  const [start] = useState(
-    () =>
-      resumed ?? {
-        id: newId(),
-        startedAt: new Date(clock.now().epochMs).toISOString(),
-        seconds: 0,
-      },
-  );
-  const banked = useRef(start.seconds);
-  const runningSince = useRef<number | null>(null);
-
-  const elapsed = useCallback(() => {
-    const now = clock.now().epochMs;
-    return banked.current + Math.max(0, now - (runningSince.current ?? now)) / 1000;
-  }, [clock]);
+  const [{ id, startedAt, stopwatch }] = useState(() => {
+    const nowMs = () => clock.now().epochMs;
+    return {
+      id: resumed?.id ?? newId(),
+      startedAt: resumed?.startedAt ?? new Date(nowMs()).toISOString(),
+      stopwatch: createStopwatch(nowMs, resumed?.seconds ?? 0, longestSilence),
+    };
+  });
 
   useFocusEffect(
     useCallback(() => {
-      function setRunning(running: boolean) {
-        banked.current = elapsed();
-        runningSince.current = running ? clock.now().epochMs : null;
-      }
-      setRunning(true);
+      stopwatch.setRunning(true);
       const subscription = AppState.addEventListener('change', (state) =>
-        setRunning(state === 'active'),
+        stopwatch.setRunning(state === 'active'),
       );
       return () => {
         subscription.remove();
-        setRunning(false);
+        stopwatch.setRunning(false);
       };
-    }, [clock, elapsed]),
+    }, [stopwatch]),
   );
 
   return useCallback(
-    () => ({ id: start.id, startedAt: start.startedAt, seconds: Math.round(elapsed()) }),
-    [start, elapsed],
+    () => ({ id, startedAt, seconds: stopwatch.read() }),
+    [id, startedAt, stopwatch],
   );
 }

@@ -20,3 +20,17 @@ const FROM_SUNDAY = [
 ] as const;
 
 export const mysteriesOn = (day: Day): Mysteries => FROM_SUNDAY[weekdayOf(day)];
+
+export const MYSTERY_SETS = Object.keys(MYSTERY_NAMES) as Mysteries[];
+
+export const isMysteries = (value: unknown): value is Mysteries =>
+  MYSTERY_SETS.some((set) => set === value);
+
+export interface Mystery {
+  title: string;
+  /** The whole account, of which `citation` is the verse or two read at the decade. */
+  passage: string;
+  citation: string;
+  fruit: string;
+  meditation: string;
+}
