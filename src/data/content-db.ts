@@ -8,6 +8,7 @@ import type { NovenaTables } from './novenas/tables';
 import type { PlanTables } from './plans/tables';
 import type { PrayerTables } from './prayer/tables';
 import type { ScriptureTables } from './scripture/tables';
+import type { SearchTables } from './search/tables';
 
 export type ContentTables = CalendarTables &
   CommentaryTables &
@@ -16,7 +17,8 @@ export type ContentTables = CalendarTables &
   NovenaTables &
   PlanTables &
   PrayerTables &
-  ScriptureTables;
+  ScriptureTables &
+  SearchTables;
 
 /** The bundled texts. Read-only in the app; `tools/content` builds it. */
 export type ContentDb = Kysely<ContentTables>;

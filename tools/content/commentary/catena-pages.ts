@@ -17,6 +17,9 @@ export type Block =
 // A <span> does not mark the Gospel: hundreds hold commentary. A verse number does.
 const VERSE_NUMBER = /^(?:Ver\. )?(\d+)/;
 
+/** A name in capitals, which a footnote's letter may follow. */
+const FATHER = /^([A-Z][A-Z -]+[A-Z]) ?\.(?!$)(?:[a-z1-3]\b)?[.;:]? ?/;
+
 /** The later parts of verses that are expounded a clause at a time. These have no number. */
 const HALF_VERSES = [
   'And the Word was with God.',
@@ -54,11 +57,12 @@ function firstEdition(file: string): Block[] {
   return paragraphsOf(readFileSync(file, 'utf8')).map(({ tag, text: marked }) => {
     if (tag === 'h3') return { kind: 'heading', text: marked };
     const text = withoutFootnoteMarks(marked);
-    const [label, name] = /^([A-Z][A-Z -]+[A-Z]) ?\. /.exec(text) ?? [];
+    const [label, name] = FATHER.exec(text) ?? [];
     if (!label || !name) return gospelOrExcerpt(text);
     const father = fatherNamed(name);
     if (!father) throw new ContentError(`${file}: ${name} is not in fathers.ts.`);
-    return { kind: 'excerpt', father, text: text.slice(label.length) };
+    // A few excerpts have lost their first words.
+    return { kind: 'excerpt', father, text: text.slice(label.length).replace(/^(?=[a-z])/, '…') };
   });
 }
 

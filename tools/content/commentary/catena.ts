@@ -27,7 +27,9 @@ function sectionsOf(blocks: Block[]): Section[] {
       sections.push({ heading: block.text, verses: [], excerpts: [] });
     } else if (block.kind === 'gospel' && excerpt) {
       // Two sections share one heading, so each goes by its own verses.
-      section.heading &&= `${section.heading.split('–')[0]}–${Math.max(block.verse - 1, section.verses[0]!)}`;
+      const first = section.verses[0] ?? block.verse;
+      section.heading = null;
+      section.verses = [first, Math.max(first, block.verse - 1)];
       sections.push({ heading: null, verses: [block.verse], excerpts: [] });
     } else if (block.kind === 'gospel') {
       section.verses.push(block.verse);

@@ -3,7 +3,7 @@ import { douayVerses } from '../../../src/domain/scripture/douay-verses';
 import { splitVerseKey } from '../../../src/domain/scripture/verse-key';
 import { readUsfm, versesOf, withoutNotes, type UsfmLine } from '../scripture/usfm';
 import { joinParagraphs, typeset } from './paragraphs';
-import { verseFinder } from './place-note';
+import { underItsCatchword, verseFinder } from './place-note';
 import type { NewNote, Source } from './source';
 
 const notesIn = (usfm: string) =>
@@ -21,8 +21,13 @@ function chapterNotes(source: Source, lines: UsfmLine[], chapter: number): NewNo
   return lines.flatMap(({ text, verse }) =>
     notesIn(text).map((note) => {
       const key = find(verse);
-      const place = { firstKey: key, lastKey: key };
-      return { source: 'challoner', ...place, author: null, text: joinParagraphs([note]) };
+      return underItsCatchword(source, {
+        source: 'challoner',
+        firstKey: key,
+        lastKey: key,
+        author: null,
+        text: joinParagraphs([note]),
+      });
     }),
   );
 }

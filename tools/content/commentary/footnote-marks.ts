@@ -5,10 +5,10 @@ const LETTER_AFTER = `
   gifty disciplesa baptismc motherd Perhapse thitherg bitternessh whatsoeveri sayk abovea bornb
   humblyk trutha thusb deathc Samaritansd Abrahame onee Nativityf thisd aloneg nativityh Fatheri
   Sonk readl shamem perisho menb distributedc breakingd mounte resurrectionf clearlyg doh heavenk
-  understanda withdrewb bodyb feasta allb desertd wasa eldesta perhapsc fari heartc Fathere Godf
-  naturesg thish seditiona soulsa Himb lifeb narrationa passiona Satanb cand thatf worlda thingsb
+  understanda withdrewb bodyb feasta allb desertd wasa eldesta perhapsc heartc Fathere Godf
+  naturesg thish seditiona soulsa Himb lifeb narrationa passiona Satanb thatf worlda thingsb
   linena glorya addsc himd believersa onea scarleta titlea downwardsb Helvidiusd fillinga thea
-  Hereticsb thata righta crushedb deada kindleda fingere Origena chrismb sinsc highd baptisme
+  Hereticsb thata righta crushedb deada kindleda Origena chrismb sinsc highd baptisme
   confirmatione leti synagoguek devilso sayp Himq personsr laket righteousnessu themv Catholicx Buty
   hime Juliang meritsh Cerinthusk possiblel firem religiono himp himq separatec hourd Hebrewa
   Christc Virgind Marye Origenf exampleg labouringh Racheli vesselk Esromm isn willingo Naassonp isq
@@ -20,8 +20,8 @@ const LETTER_AFTER = `
   deniedb brethrena virginitya presencea textp Johnq sor lifetimeu resurrectiond backwardsa
   mountainsb Gospela propensityb Cratesh entitleda worksa treeg foundh teethk bridea baptismb
   Easterc weekb Bloodc Thise sideh mysteriesn builtr languaget writesu naturesa expoundedb Navec
-  Himf writen revelationa`;
-const LETTER_BEFORE = 'nHowever wThere fThis aMount';
+  Himf revelationa`;
+const LETTER_BEFORE = 'nHowever wThere fThis aMount cand';
 
 const anyOf = (words: string) => new RegExp(`\\b(?:${words.trim().replace(/\s+/g, '|')})\\b`, 'g');
 

@@ -1,6 +1,6 @@
 import { joinParagraphs, typeset } from './paragraphs';
 
-const SUB_NOTE = /\s*\{(.*?)\|\}/g;
+const SUB_NOTE = / ?\{(.*?)\|\}/g;
 const REFERENCE_MARKS = '†‡§';
 
 /** Hyphens after a finished sentence part one author from the next. Elsewhere they are a dash. */
@@ -14,7 +14,9 @@ const withoutMarkup = (usfm: string) =>
     .replace('B\\but', 'But')
     .replace(/\\f\*(?:iqt|qa|q)\b|\\(?:fqa|iqt)\*|\\f \+ \\fr 0:0|\\f[kt]/g, ' ')
     .replace(/\\+f\**|f\*$/g, '')
-    .replace(/p style="[^"]*"/, '')
+    .replace(/p style="[^"]*"p&gt;|\+ r 4:5|_{2,}|(?<=\S)\[\d\]/g, '')
+    // The catchword "I." was taken for a Roman numeral.
+    .replace(/(?<=^\s*|--- )1:(?=[A-Z])/g, 'I. ')
     .replace(/ ?∫ ?/g, ' / ')
     .replace(/(?<=[a-z]\.)\[(?=[A-Z])/g, ' [');
 
@@ -29,6 +31,8 @@ export function haydockText(usfm: string): string {
       subNotes.push(`${mark} ${subNote}`);
       return mark;
     })
-    .replace('}', '');
+    .replace(/([†‡§])(?=\w)/g, '$1 ')
+    .replace('}', '')
+    .replace(/^\s*about the year/, 'About the year');
   return joinParagraphs([...body.split(NEXT_AUTHOR), ...subNotes].map(typeset));
 }

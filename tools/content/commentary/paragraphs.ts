@@ -21,7 +21,12 @@ function divide(text: string): string[] {
 /** Plain text, with a blank line between paragraphs of a readable length. */
 export const joinParagraphs = (paragraphs: readonly string[]) =>
   paragraphs
-    .map((text) => text.replace(/\s{2,}/g, ' ').trim())
+    .map((text) =>
+      text
+        .replace(/\s{2,}/g, ' ')
+        .replace(/ (?=[,;])/g, '')
+        .trim(),
+    )
     .filter((text) => text !== '')
     .flatMap(divide)
     .join('\n\n');
@@ -33,5 +38,8 @@ export const typeset = (text: string) =>
     .replace(/\.{3,}/g, '…')
     .replace(/(?<=^|[\s([—])"(?=\S)/g, '“')
     .replace(/(?<=^|[\s([—“])['`](?=\S)/g, '‘')
+    // A mark between two spaces closes an open quotation, or else opens one.
+    .replace(/(“[^"“]*) "(?= )/g, '$1”')
+    .replaceAll(' " ', ' “')
     .replaceAll('"', '”')
     .replace(/['`]/g, '’');

@@ -1,7 +1,7 @@
 import { douayVerses } from '../../../src/domain/scripture/douay-verses';
-import { verseKey, type VerseKey } from '../../../src/domain/scripture/verse-key';
+import { splitVerseKey, verseKey, type VerseKey } from '../../../src/domain/scripture/verse-key';
 import { versesOf, type UsfmLine } from '../scripture/usfm';
-import type { Source } from './source';
+import type { NewNote, Source } from './source';
 
 const SAME_VERSE = 0.6;
 
@@ -37,4 +37,27 @@ export function verseFinder(source: Source, lines: readonly UsfmLine[], chapter:
     if (verse > 0 && key !== numbered) source.moved(`${chapter}:${verse}`, key);
     return key;
   };
+}
+
+/** Notes whose catchword is in another verse than the one that their edition names. */
+const STRAYS: Record<string, [catchword: string, verse: number]> = {
+  'challoner joshua 14:4': ['Hebron belonged', 14],
+  'challoner judges 19:10': ['Jemini', 16],
+  'challoner jude 1:17': ['Sensual men', 19],
+  'challoner jude 1:21': ['Building yourselves', 20],
+  'haydock genesis 41:55': ['World', 54],
+  'haydock judges 18:4': ['Voice', 3],
+  'haydock isaiah 9:9': ['Cedars', 10],
+  'haydock matthew 16:4': ['You know then', 3],
+};
+
+/** Haydock's notes go on to other catchwords, so his are widened and not moved. */
+export function underItsCatchword(source: Source, note: NewNote): NewNote {
+  const { bookId, chapter, verse } = splitVerseKey(note.firstKey);
+  const stray = STRAYS[`${note.source} ${source.book.slug} ${chapter}:${verse}`];
+  if (!stray || !note.text.startsWith(stray[0])) return note;
+  const key = verseKey(bookId, chapter, stray[1]);
+  source.moved(`${chapter}:${verse}`, key);
+  const keys = note.source === 'haydock' ? [key, note.firstKey] : [key];
+  return { ...note, firstKey: Math.min(...keys), lastKey: Math.max(...keys) };
 }

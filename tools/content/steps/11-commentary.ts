@@ -46,7 +46,7 @@ export const step: ContentStep = {
         book,
         verses,
         moved: (from, to) =>
-          moves.push(`${name[0]} ${book.abbreviation} ${from}→${splitVerseKey(to).verse}`),
+          moves.push(`${book.abbreviation} ${from} to ${splitVerseKey(to).verse} (${name})`),
         unplaced(what) {
           unplaced++;
           report(`could not place ${name} on ${book.name}, ${what.slice(0, 100)}`);
@@ -69,6 +69,6 @@ export const step: ContentStep = {
       }
     }
     report(`${plural(placed, 'note')} placed, ${unplaced} not placed`);
-    report(`renumbered to match our verses: ${moves.join(', ')}`);
+    report(`moved to the verse that they expound: ${moves.join(', ')}`);
   },
 };

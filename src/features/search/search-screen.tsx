@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { jumpFor } from '../../domain/search/jump';
+import { ScreenFrame } from '../../ui/screen';
+import { SearchField } from '../../ui/search-field';
+import { PAGE_MARGIN } from '../../ui/theme';
+import { Loaded } from '../../widgets/loaded';
+import { Examples } from './examples';
+import { Results } from './results';
+import { jumpRoute } from './routes';
+import { useSearch } from './use-search';
+import { useSearchRequest } from './use-search-request';
+
+export function SearchScreen() {
+  const [request, change] = useSearchRequest();
+  const [openedEmpty] = useState(request.typed === '');
+  const { query, showMore } = useSearch(request);
+  const type = (typed: string) => change({ typed });
+
+  function openCitation() {
+    const jump = jumpFor(request.typed);
+    if (jump?.kind === 'passage') router.push(jumpRoute(jump));
+  }
+
+  const field = (
+    <View style={styles.field}>
+      <SearchField
+        label="Search"
+        placeholder="A word, name or verse"
+        value={request.typed}
+        onChange={type}
+        onSubmit={openCitation}
+        autoFocus={openedEmpty}
+      />
+    </View>
+  );
+  return (
+    <ScreenFrame parent="/" bar={field}>
+      <View style={styles.body}>
+        {request.typed.trim() === '' ? (
+          <Examples onChoose={(typed) => change({ typed, group: 'all', part: 'all' })} />
+        ) : (
+          <Loaded query={query}>
+            {(pages) =>
+              pages[0]?.request.typed.trim() ? (
+                <Results first={pages[0]} pages={pages} onChange={change} onEndReached={showMore} />
+              ) : null
+            }
+          </Loaded>
+        )}
+      </View>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { marginRight: PAGE_MARGIN - 8 },
+  body: { flex: 1, paddingTop: 8 },
+});
