@@ -111,3 +111,14 @@ test('a stalled download delays no write, and starts again after a reload', asyn
   expect(await content.query('SELECT text FROM verse')).toEqual(AMEN);
   expect(await (await openUser(page)).query('SELECT text FROM note')).toEqual(AMEN);
 });
+
+test('a new content.db leaves user.db the same to the byte', async ({ page, site }) => {
+  await openContent(page, site.source('one'));
+  await (await openUser(page)).query("CREATE TABLE note AS SELECT 'Amen' AS text");
+  const before = await storedText(page, 'user');
+
+  await page.reload();
+  await openContent(page, site.source('two'));
+  expect(await (await openUser(page)).query('SELECT text FROM note')).toEqual(AMEN);
+  expect(await storedText(page, 'user')).toBe(before);
+});

@@ -14,6 +14,7 @@ export const testServices = (sqlite: DatabaseSync, clock: Clock): Services => ({
   region: 'US',
   createEntitlementService: localEntitlementService,
   databases: {
+    userFile: { listSetAside: async () => [], eraseSetAside: async () => {} },
     openUser: async () => nodeDriver(sqlite),
     openContent: async () => nodeDriver(new DatabaseSync(CONTENT_DB_FILE, { readOnly: true })),
   },

@@ -121,6 +121,9 @@ export interface UserTables {
     planRunId: string | null;
     time: string;
   };
+
+  /** What the last import replaced on `day`, as the text of a backup. */
+  replacedData: { id: 1; day: Day; backup: string };
 }
 
 export type UserDb = Kysely<UserTables>;

@@ -8,7 +8,18 @@ export interface SqlDriver {
   close(): Promise<void>;
 }
 
+/** `user.db` as a plain file, for when SQLite cannot use it. */
+export interface UserFileKeeper {
+  read(): Promise<Uint8Array<ArrayBuffer>>;
+  /** Closes it and keeps it under a new name. The next `openUser` starts an empty one. */
+  setAside(name: string): Promise<void>;
+  listSetAside(): Promise<string[]>;
+  readSetAside(name: string): Promise<Uint8Array<ArrayBuffer>>;
+  eraseSetAside(): Promise<void>;
+}
+
 export interface Databases {
+  userFile: UserFileKeeper;
   /** Opens `user.db`, creating it if need be. Rejects with `AlreadyOpenError` in a second tab. */
   openUser(): Promise<SqlDriver>;
   /** Opens `content.db` read-only. A first visit in a browser downloads it, from 0 to 1. */
@@ -16,3 +27,7 @@ export interface Databases {
 }
 
 export class AlreadyOpenError extends Error {}
+
+/** SQLITE_CORRUPT or SQLITE_NOTADB. Only SQLite's words for them pass through every driver. */
+export const isDamage = (error: unknown) =>
+  /disk image is malformed|malformed database schema|file is not a database/.test(String(error));

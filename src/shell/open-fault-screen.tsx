@@ -1,7 +1,14 @@
+import { useState } from 'react';
+
+import { isDamage } from '../ports/sql';
 import { openSession } from '../state/boot';
 import { useAppDispatch } from '../state/hooks';
+import { saveDatabaseFile, startAgain } from '../state/recovery';
 import type { OpenFault } from '../state/session';
 import { Button } from '../ui/button';
+import { Dialog } from '../ui/dialog';
+import { useImport } from '../widgets/backup/use-import';
+import { useTask } from '../widgets/backup/use-task';
 import { FaultPage } from './fault-page';
 
 const WORDING = {
@@ -17,15 +24,58 @@ const WORDING = {
   },
   unreadable: {
     title: 'Your records could not be opened',
-    message: 'They have not been touched.',
+    message:
+      'They have not been touched. Check that the device has free space and lets the app store data, then try again.',
+  },
+  damaged: {
+    title: 'Your records could not be opened',
+    message:
+      'The file that holds them is damaged, and has been left as it is. Save a copy, since much of it may still be recovered. Then import a backup, if you have one.',
   },
 };
 
-export function OpenFaultScreen({ fault }: { fault: OpenFault }) {
+function WaysOut() {
+  const dispatch = useAppDispatch();
+  const importing = useImport();
+  const { run, busy, failure } = useTask();
+  const [asking, setAsking] = useState(false);
+
+  const question = (
+    <Dialog
+      title="Start with no records?"
+      message="The file that could not be opened is set aside on this device, unchanged. You can save it later from Settings."
+      onClose={() => busy || setAsking(false)}
+    >
+      <Button
+        label="Set it aside and start"
+        disabled={busy}
+        onPress={() => run('The file could not be set aside', () => dispatch(startAgain()))}
+      />
+    </Dialog>
+  );
+  return (
+    <>
+      <Button
+        kind="tinted"
+        label="Save the file"
+        onPress={() => run('The file could not be saved', () => dispatch(saveDatabaseFile()))}
+      />
+      <Button kind="tinted" label="Import a backup" onPress={importing.begin} />
+      <Button kind="plain" label="Start with no records" onPress={() => setAsking(true)} />
+      {importing.dialog ?? failure ?? (asking && question)}
+    </>
+  );
+}
+
+export function OpenFaultScreen({ fault: { kind, message } }: { fault: OpenFault }) {
   const dispatch = useAppDispatch();
   return (
-    <FaultPage {...WORDING[fault.kind]}>
+    <FaultPage
+      {...WORDING[isDamage(message) ? 'damaged' : kind]}
+      cause={kind === 'unreadable' ? message : undefined}
+    >
       <Button label="Try again" onPress={() => dispatch(openSession())} />
+      {kind !== 'alreadyOpen' && <WaysOut />}
     </FaultPage>
   );
 }

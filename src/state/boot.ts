@@ -22,14 +22,19 @@ function faultKind(error: unknown): OpenFault['kind'] {
   return error instanceof NewerDatabaseError ? 'newer' : 'unreadable';
 }
 
-export const openSession = (): AppThunk => async (dispatch) => {
+export const openSession = (): AppThunk => async (dispatch, _getState, context) => {
+  const showFault = (error: unknown) =>
+    void dispatch(
+      session.actions.failedToOpen({ kind: faultKind(error), message: messageOf(error) }),
+    );
+  context.onDamage = showFault;
   try {
     await dispatch(reloadUserData());
   } catch (error) {
-    dispatch(session.actions.failedToOpen({ kind: faultKind(error), message: messageOf(error) }));
-    return;
+    return showFault(error);
   }
-  await dispatch(checkEntitlement());
+  // The app may have been closed while a share sheet still had its copy of a backup.
+  await Promise.allSettled([dispatch(checkEntitlement()), context.services.files.clearCopies()]);
 };
 
 export const followClock =

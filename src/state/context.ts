@@ -1,6 +1,6 @@
 import type { ContentDb, ContentTables } from '../data/content-db';
 import { connect } from '../data/kysely';
-import { openUserDb } from '../data/open-user-db';
+import { openUserDb, watchForDamage } from '../data/open-user-db';
 import type { UserDb } from '../data/user-db';
 import type { Services } from './services';
 
@@ -9,23 +9,37 @@ export interface Context {
   services: Services;
   user(): Promise<UserDb>;
   content(): Promise<ContentDb>;
+  /** Makes `user` open the file afresh. */
+  forgetUser(): void;
+  /** Is told when a statement finds `user.db` damaged. */
+  onDamage?: (error: unknown) => void;
 }
 
 /** Remembers success only, so that "Try again" really tries again. */
-function openOnce<Db>(open: () => Promise<Db>): () => Promise<Db> {
+function openOnce<Db>(open: () => Promise<Db>) {
   let opening: Promise<Db> | undefined;
-  return () =>
+  const forget = () => (opening = undefined);
+  const get = () =>
     (opening ??= open().catch((error: unknown) => {
-      opening = undefined;
+      forget();
       throw error;
     }));
+  return { get, forget };
 }
 
 export function createContext(services: Services, onDownload: (fraction: number) => void): Context {
   const { databases } = services;
-  return {
+  const user = openOnce(async () =>
+    openUserDb(watchForDamage(await databases.openUser(), (error) => context.onDamage?.(error))),
+  );
+  const content = openOnce(async () =>
+    connect<ContentTables>(await databases.openContent(onDownload)),
+  );
+  const context: Context = {
     services,
-    user: openOnce(async () => openUserDb(await databases.openUser())),
-    content: openOnce(async () => connect<ContentTables>(await databases.openContent(onDownload))),
+    user: user.get,
+    content: content.get,
+    forgetUser: user.forget,
   };
+  return context;
 }

@@ -166,6 +166,12 @@ const TABLES = [
     CHECK ((habitId NOTNULL) + (novenaRunId NOTNULL) + (planRunId NOTNULL) = 1)
   ) STRICT`,
 
+  `CREATE TABLE replacedData (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    day TEXT NOT NULL,
+    backup TEXT NOT NULL
+  ) STRICT`,
+
   `CREATE TABLE activeDay (day TEXT PRIMARY KEY, records INTEGER NOT NULL) STRICT, WITHOUT ROWID`,
 ];
 

@@ -1,8 +1,22 @@
-import { open, type DB } from '@op-engineering/op-sqlite';
+import { ANDROID_DATABASE_PATH, IOS_LIBRARY_PATH, open, type DB } from '@op-engineering/op-sqlite';
 import { Asset } from 'expo-asset';
+import { Platform } from 'react-native';
 
 import contentAsset from '../../../assets/generated/content.db';
 import type { Databases, SqlDriver, SqlRow } from '../../ports/sql';
+import { phoneUserFile } from './phone-user-file';
+
+const USER_DB = {
+  location: Platform.OS === 'ios' ? IOS_LIBRARY_PATH : ANDROID_DATABASE_PATH,
+  name: 'user.db',
+};
+
+let userConnection: DB | undefined;
+
+function closeUser() {
+  userConnection?.close();
+  userConnection = undefined;
+}
 
 // op-sqlite gives each connection one thread, so statements keep their order.
 function phoneDriver(db: DB): SqlDriver {
@@ -14,8 +28,13 @@ function phoneDriver(db: DB): SqlDriver {
 }
 
 export const databases: Databases = {
+  userFile: phoneUserFile(USER_DB, closeUser),
+
   async openUser() {
-    const driver = phoneDriver(open({ name: 'user.db' }));
+    // An attempt that failed has left its connection open.
+    closeUser();
+    userConnection = open({ ...USER_DB });
+    const driver = phoneDriver(userConnection);
     // A write-ahead log would keep deleted text. This journal is emptied by every commit.
     await driver.query('PRAGMA journal_mode = TRUNCATE');
     await driver.query('PRAGMA synchronous = FULL');

@@ -10,6 +10,14 @@ async function claimedHost() {
 }
 
 export const databases: Databases = {
+  userFile: {
+    read: async () => (await claimedHost()).userFile.read(),
+    setAside: async (name) => (await claimedHost()).userFile.setAside(name),
+    listSetAside: async () => (await claimedHost()).userFile.listSetAside(),
+    readSetAside: async (name) => (await claimedHost()).userFile.readSetAside(name),
+    eraseSetAside: async () => (await claimedHost()).userFile.eraseSetAside(),
+  },
+
   async openUser() {
     const driver = await (await claimedHost()).openUser();
     // Otherwise a browser that is short of space may clear the only copy of a journal.

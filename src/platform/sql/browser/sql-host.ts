@@ -35,6 +35,7 @@ function createSqlHost() {
     },
     /** A failure here comes again, and is shown, when the app opens the database. */
     warmUp: () => Promise.allSettled([user.file.open(), content.file.warmUp()]),
+    userFile: user.file,
     async openUser() {
       await Promise.race([user.file.open(), user.failure]);
       return driverOf(user.file);

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+
+import { RowCard } from '../../ui/card';
+import { Row } from '../../ui/row';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { AppearanceSection } from './appearance-section';
+import { BackupSection } from './backup-section';
+import { DaySection } from './day-section';
+import { EraseRow } from './erase-row';
+import { SubscriptionSection } from './subscription-section';
+
+export function SettingsScreen() {
+  return (
+    <Screen parent="/" title="Settings">
+      <DaySection />
+      <AppearanceSection />
+      <BackupSection />
+      <SubscriptionSection />
+      <Section title="Privacy">
+        <RowCard>
+          <Row
+            icon={Info}
+            title="About"
+            detail="The privacy promise, sources and credits"
+            onPress={() => router.push('/settings/about')}
+          />
+          <EraseRow />
+        </RowCard>
+      </Section>
+    </Screen>
+  );
+}
