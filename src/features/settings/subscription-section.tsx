@@ -35,6 +35,7 @@ function StatusRow() {
 
 export function SubscriptionSection() {
   const notify = useNotice();
+  const isSubscriber = useIsSubscriber();
   const { busy, problem, restore } = usePurchase();
 
   async function restoreAndTell() {
