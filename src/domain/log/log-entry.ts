@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { isDay, type Day } from '../day';
+import { roundHours } from './hours';
 
 export const LOG_TYPES = ['mass', 'service', 'charity'] as const;
 
@@ -43,7 +44,7 @@ export function logDraftSchema(latestDay: Day) {
       v.regex(/^-?(\d+(\.\d*)?|\.\d+)$/, 'Enter the hours as a number, such as 2 or 1.5.'),
       v.transform((typed) => Number(typed)),
       hours,
-      v.transform((exact) => Math.max(1, Math.round(exact * 100)) / 100),
+      v.transform((exact) => Math.max(0.01, roundHours(exact))),
     ),
     note: v.pipe(v.string(), v.trim(), note),
     communion: v.boolean(),
@@ -52,7 +53,11 @@ export function logDraftSchema(latestDay: Day) {
 
 export type LogDraft = v.InferInput<ReturnType<typeof logDraftSchema>>;
 
-export interface LogEntry extends v.InferOutput<typeof LogEntrySchema> {
-  id: string;
-  communion: boolean;
-}
+export type LogEntry = v.InferOutput<typeof LogEntrySchema> & { id: string; communion: boolean };
+
+/** Today, unless the entry was already stored under a later day, before a flight west. */
+export const latestDayFor = (today: Day, storedDay = today) =>
+  storedDay > today ? storedDay : today;
+
+/** What the form's hours begin as. */
+export const usualHours = (type: LogType) => (type === 'mass' ? '1' : '');
