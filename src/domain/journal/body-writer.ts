@@ -1,16 +1,9 @@
+import { escapeText } from './entities';
+
 export type Mark = 'strong' | 'em';
 
 /** Twelve levels of lists. Anything deeper is flattened, so that drawing it cannot overflow. */
 const DEEPEST = 24;
-
-const ESCAPES: Record<string, string> = {
-  '&': '&amp;',
-  '<': '&lt;',
-  '>': '&gt;',
-  '\u00a0': '&nbsp;',
-};
-
-const escapeText = (text: string) => text.replace(/[&<>\u00a0]/g, (found) => ESCAPES[found] ?? '');
 
 /** Writes HTML as the editor does: marks within paragraphs, paragraphs within items and quotations. */
 export class BodyWriter {

@@ -1,17 +1,12 @@
-import { Parser } from 'htmlparser2';
-
 import { foldText } from '../search/fold';
+import { unescapeText } from './entities';
 
 const LONGEST_EXCERPT = 240;
 
-/** The words of a sanitised body, on one line. */
+/** The words of a body that the editor or `sanitiseHtml` wrote, on one line. */
 export function plainText(bodyHtml: string): string {
-  const parts: string[] = [];
-  new Parser({
-    ontext: (text) => parts.push(text),
-    onclosetag: (tag) => parts.push(tag === 'strong' || tag === 'em' ? '' : ' '),
-  }).end(bodyHtml);
-  return parts.join('').replace(/\s+/g, ' ').trim();
+  const words = bodyHtml.replace(/<\/?(strong|em)>/g, '').replace(/<[^<>]*>/g, ' ');
+  return unescapeText(words).replace(/\s+/g, ' ').trim();
 }
 
 export function excerptOf(text: string): string {

@@ -81,6 +81,10 @@ describe('journalText', () => {
     });
   });
 
+  it('gives back text that looks like markup as it was typed', () => {
+    expect(journalText('<p>&lt;em&gt; &amp;lt;</p>').excerpt).toBe('<em> &lt;');
+  });
+
   it('shortens the excerpt between characters, and searches everything', () => {
     const { excerpt, folded } = journalText(`<p>a${'𝔸'.repeat(500)} amen</p>`);
     expect(excerpt).toMatch(/^a𝔸{119}…$/u);
