@@ -2,7 +2,7 @@ import { truncateSync, writeFileSync } from 'node:fs';
 
 import { fillEveryTable, NOW, openTestUser } from '../test/every-table';
 import { makeBackupFile } from '../src/data/backup/backup';
-import { expect, moveClock, onboard, openApp, test } from './support/app';
+import { expect, moveClock, onboard, openApp, skipOnboarding, test } from './support/app';
 import { button, chooseFile, download, VERSION_1 } from './support/files';
 import { storedText } from './support/sql-site';
 
@@ -31,9 +31,12 @@ test('five years come back after export and erase, without a restart', async ({ 
   const { contents } = await makeBackupFile(user, NOW);
 
   async function restore(file) {
-    await chooseFile(page, 'Restore from a backup', file);
+    await skipOnboarding(page);
+    await button(page, 'Settings').click();
+    await chooseFile(page, /^Import a backup/, file);
     await expect(page.getByRole('row', { name: 'Journal entries 1,826' })).toBeVisible();
     await button(page, 'Restore').click();
+    await button(page, 'Back').click();
     await expect(page.getByRole('checkbox', { name: 'Morning Prayer' })).toBeChecked();
     await button(page, 'Settings').click();
   }
@@ -109,4 +112,25 @@ test('Settings remembers the day of the last export', async ({ page }) => {
   await expect(page.getByText('Last exported February 20, 2027')).toBeVisible();
   await page.reload();
   await expect(page.getByText('Last exported February 20, 2027')).toBeVisible();
+});
+
+test('onboarding can restore from a backup', async ({ page }) => {
+  await openApp(page);
+  await chooseFile(page, 'Restore from a backup', VERSION_1);
+  await button(page, 'Restore').click();
+  await expect(page.getByRole('checkbox', { name: 'Morning Prayer' })).toBeChecked();
+});
+
+test('Today suggests an export after a month, and waits another if declined', async ({ page }) => {
+  const suggestion = page.getByText('since January 14, 2027 is only on this device');
+  await openSettingsWithRosary(page);
+  await expectOnlyTheRosary(page);
+  await expect(suggestion).toBeHidden();
+  await moveClock(page, '2027-02-14T09:00:00-05:00');
+  await button(page, 'Not now').click();
+  await expect(suggestion).toBeHidden();
+  await moveClock(page, '2027-03-17T09:00:00-04:00');
+  await expect(suggestion).toBeVisible();
+  await exportBackup(page);
+  await expect(suggestion).toBeHidden();
 });

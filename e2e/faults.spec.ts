@@ -7,6 +7,12 @@ const SCRIBBLE = 'scribbled over by a failing disk';
 
 const rosary = (page) => page.getByRole('checkbox', { name: 'Rosary' });
 
+async function saveFile(page, buttonName) {
+  await button(page, buttonName).click();
+  await expect(page.getByRole('dialog')).toContainText('examination of conscience');
+  return download(page, 'Save');
+}
+
 /** Writes into the stored `user.db` from a page on which the app is not running. */
 async function scribble(page, offset) {
   await page.goto('/generated/sql-host.js');
@@ -35,7 +41,7 @@ test('a damaged file can be saved, and is kept unchanged beside an imported back
 }) => {
   await scribble(page, 0);
   await expect(page.getByText('The file that holds them is damaged')).toBeVisible();
-  const damaged = (await download(page, 'Save the file')).bytes;
+  const damaged = (await saveFile(page, 'Save the file')).bytes;
   expect(damaged.indexOf(SCRIBBLE)).toBe(0);
   expect(damaged.includes('Rosary')).toBe(true);
 
@@ -46,7 +52,7 @@ test('a damaged file can be saved, and is kept unchanged beside an imported back
   await expect(page.getByRole('checkbox', { name: 'Morning Prayer' })).toBeChecked();
 
   await page.goto('/settings');
-  const kept = await download(page, /^Save the file that was set aside/);
+  const kept = await saveFile(page, /^Save the file that was set aside/);
   expect(kept.bytes.equals(damaged)).toBe(true);
 
   await button(page, /^Erase all data/).click();
@@ -70,7 +76,7 @@ test('a database from a newer app is explained and left as it is', async ({ page
   await page.reload();
   await expect(page.getByText('Your records need a newer app')).toBeVisible();
   const USER_VERSION_OFFSET = 60;
-  expect((await download(page, 'Save the file')).bytes.readInt32BE(USER_VERSION_OFFSET)).toBe(99);
+  expect((await saveFile(page, 'Save the file')).bytes.readInt32BE(USER_VERSION_OFFSET)).toBe(99);
 
   await (await openUser(page)).query('PRAGMA user_version = 1');
   await button(page, 'Try again').click();

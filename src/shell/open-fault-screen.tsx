@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { isDamage } from '../ports/sql';
 import { openSession } from '../state/boot';
 import { useAppDispatch } from '../state/hooks';
-import { saveDatabaseFile, startAgain } from '../state/recovery';
+import { startAgain } from '../state/recovery';
 import type { OpenFault } from '../state/session';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 import { useImport } from '../widgets/backup/use-import';
+import { useSaveDatabase } from '../widgets/backup/use-save-database';
 import { useTask } from '../widgets/backup/use-task';
 import { FaultPage } from './fault-page';
 
@@ -36,6 +37,7 @@ const WORDING = {
 
 function WaysOut() {
   const dispatch = useAppDispatch();
+  const saving = useSaveDatabase();
   const importing = useImport();
   const { run, busy, failure } = useTask();
   const [asking, setAsking] = useState(false);
@@ -55,14 +57,10 @@ function WaysOut() {
   );
   return (
     <>
-      <Button
-        kind="tinted"
-        label="Save the file"
-        onPress={() => run('The file could not be saved', () => dispatch(saveDatabaseFile()))}
-      />
+      <Button kind="tinted" label="Save the file" onPress={() => saving.begin()} />
       <Button kind="tinted" label="Import a backup" onPress={importing.begin} />
       <Button kind="plain" label="Start with no records" onPress={() => setAsking(true)} />
-      {importing.dialog ?? failure ?? (asking && question)}
+      {saving.dialog ?? importing.dialog ?? failure ?? (asking && question)}
     </>
   );
 }

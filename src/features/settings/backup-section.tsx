@@ -4,25 +4,24 @@ import Upload from 'lucide-react-native/icons/upload';
 
 import { formatDate } from '../../domain/day-format';
 import { useReplacedDayQuery } from '../../state/backup';
-import { useAppDispatch, useSetting } from '../../state/hooks';
-import { saveDatabaseFile, useSetAsideFilesQuery } from '../../state/recovery';
+import { useSetting } from '../../state/hooks';
+import { useSetAsideFilesQuery } from '../../state/recovery';
 import { RowCard } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { useExport } from '../../widgets/backup/use-export';
 import { useImport } from '../../widgets/backup/use-import';
-import { useTask } from '../../widgets/backup/use-task';
+import { useSaveDatabase } from '../../widgets/backup/use-save-database';
 import { ReplacedDataRow } from './replaced-data-row';
 
 export function BackupSection() {
-  const dispatch = useAppDispatch();
   const lastExportDay = useSetting('lastExportDay');
   const { data: replacedDay } = useReplacedDayQuery();
   const { data: setAsideFiles } = useSetAsideFilesQuery();
   const exporting = useExport();
   const importing = useImport();
-  const { run, failure } = useTask();
+  const saving = useSaveDatabase();
   return (
     <Section title="Backup">
       <RowCard>
@@ -35,7 +34,7 @@ export function BackupSection() {
         <Row
           icon={Download}
           title="Import a backup"
-          detail={importing.reading ? 'Opening the file…' : 'You see what it holds first'}
+          detail={importing.reading ? 'Opening the file…' : 'From this device or another'}
           onPress={importing.begin}
         />
         {replacedDay ? <ReplacedDataRow day={replacedDay} /> : null}
@@ -45,9 +44,7 @@ export function BackupSection() {
             icon={FileBox}
             title="Save the file that was set aside"
             detail={name}
-            onPress={() =>
-              run('The file could not be saved', () => dispatch(saveDatabaseFile(name)))
-            }
+            onPress={() => saving.begin(name)}
           />
         ))}
       </RowCard>
@@ -55,7 +52,7 @@ export function BackupSection() {
         Your records are in no cloud. If this device is lost, a backup is the only way to get them
         back.
       </Text>
-      {exporting.dialog ?? importing.dialog ?? failure}
+      {exporting.dialog ?? importing.dialog ?? saving.dialog}
     </Section>
   );
 }

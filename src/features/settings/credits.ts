@@ -12,8 +12,7 @@ export const CREDITS: Record<string, Credit[]> = {
     },
     {
       title: 'Challoner’s notes and summaries',
-      detail:
-        'Public domain. Transcribed by BibleCorps, whose text also completes Psalm 10 (Douay 9).',
+      detail: 'Public domain. Transcribed by BibleCorps, whose text also supplies Psalm 10.',
     },
     {
       title: 'Haydock’s commentary',

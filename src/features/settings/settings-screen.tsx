@@ -23,7 +23,7 @@ export function SettingsScreen() {
           <Row
             icon={Info}
             title="About"
-            detail="The privacy promise, sources and credits"
+            detail="Our promise, sources and credits"
             onPress={() => router.push('/settings/about')}
           />
           <EraseRow />
