@@ -20,9 +20,11 @@ function isVerse(key: number) {
 export const day = v.custom<Day>(isLikelyDay, 'is not a real date');
 
 export const instant = v.pipe(
-  v.custom<string>(
+  v.string(),
+  // RFC 3339 allows a space for the T and ISO 8601 a zone with no colon, but `Date` need not.
+  v.transform((value) => value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2')),
+  v.check(
     (value) =>
-      typeof value === 'string' &&
       TIME_WITH_ZONE.test(value) &&
       isLikelyDay(value.slice(0, 10)) &&
       !Number.isNaN(Date.parse(value)),

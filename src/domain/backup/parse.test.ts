@@ -19,6 +19,7 @@ test.each([
   ['with a byte order mark', `\uFEFF${TEXT}`],
   ['with Windows line ends', TEXT.replaceAll('\n', '\r\n')],
   ['indented, with its keys in another order', JSON.stringify(JSON.parse(TEXT), reversedKeys, 4)],
+  ['with its times spelled otherwise', TEXT.replaceAll('T14:00:00.000Z', ' 14:00:00+0000')],
   ['with its times in another zone', TEXT.replaceAll('T14:00:00.000Z', 'T09:00:00-05:00')],
 ])('a backup saved again %s is the same backup', (_, text) => {
   expect(parse(text)).toEqual({
@@ -36,6 +37,8 @@ test.each([
     Buffer.from(TEXT).subarray(0, Buffer.from(TEXT).indexOf('ë') + 1),
     'cut short',
   ],
+  ['badly mended', TEXT.replace('"habit":[', '"habit":[,'), 'not valid JSON'],
+  ['of no known version', TEXT.replace('"version":1', '"version":"1"'), 'version "1" is not'],
   ['a shopping list', 'milk, eggs', 'not a backup'],
   ['other JSON', '{"version":1,"tables":{}}', 'not a backup'],
   ['null', 'null', 'not a backup'],

@@ -2,17 +2,19 @@ import * as v from 'valibot';
 
 import { formatCount } from '../plural';
 import { Refusal } from '../refusal';
-import { day, instant, whole } from './fields';
+import { day, instant } from './fields';
 import { checksumOf, FORMAT, VERSION, type Backup } from './format';
 import { findFlaw, type Flaw } from './relations';
 import { ROW_SCHEMAS, TABLE_NAMES, type Tables } from './rows';
 
 const NOT_A_BACKUP = 'This file is not a backup made by this app.';
 const NOT_ALLOWED = 'is not allowed';
+const END_OF_TABLES = /\][\s,]*\}/;
 
-const HeaderSchema = v.object({ format: v.literal(FORMAT), version: whole(1) });
+const HeaderSchema = v.object({ format: v.literal(FORMAT), version: v.optional(v.unknown()) });
 
 const BackupSchema = v.object({
+  version: v.literal(VERSION),
   exportedAt: instant,
   day,
   checksum: v.optional(v.unknown()),
@@ -35,9 +37,14 @@ function decode(bytes: ArrayBuffer): string {
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
-  } catch {
+  } catch (error) {
     if (text.trim() === '') throw new Refusal('The file is empty.');
-    throw new Refusal(text.includes(FORMAT) ? 'The file is cut short or damaged.' : NOT_A_BACKUP);
+    if (!text.includes(FORMAT)) throw new Refusal(NOT_A_BACKUP);
+    throw new Refusal(
+      END_OF_TABLES.test(text.slice(-500))
+        ? `The file is damaged: it is not valid JSON. ${(error as Error).message}`
+        : 'The file is cut short. Copy it again from where it was saved.',
+    );
   }
 }
 
@@ -68,7 +75,7 @@ function describeIssue(issue: v.GenericIssue): string {
 export function parseBackup(bytes: ArrayBuffer): Backup & { altered: boolean } {
   const json = parseJson(decode(bytes));
   if (!v.is(HeaderSchema, json)) throw new Refusal(NOT_A_BACKUP);
-  if (json.version > VERSION) {
+  if (typeof json.version === 'number' && json.version > VERSION) {
     throw new Refusal('A newer version of this app made it. Update the app, then import it again.');
   }
 
