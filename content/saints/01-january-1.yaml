@@ -219,7 +219,7 @@
   bio: >-
     Bohemia had so many priests that John Neumann, his studies finished, could find no bishop to
     ordain him. He sailed for New York in 1836, landed with about a dollar, and was a priest within
-    the month. For four years he walked between immigrant settlements near Niagara. Lonely and
+    a month. For four years he walked between immigrant settlements near Niagara. Lonely and
     exhausted, he joined the Redemptorists, and served in Pittsburgh and Baltimore.
 
 

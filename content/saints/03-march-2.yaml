@@ -287,7 +287,7 @@
     - carpenters
     - a happy death
     - families
-    - house and home
+    - homes
     - Canada
   aliases: [Joseph the Worker, Joseph of Nazareth, San José, San Giuseppe]
   celebrations: [joseph_spouse_of_mary, joseph_the_worker]

@@ -46,7 +46,7 @@
 
     He is credited with helping to arrange Father John Gerard’s escape from the Tower of London.
     After the Gunpowder Plot he was starved out of a hide at Hindlip Hall in Worcestershire, and the
-    government expected to learn all his secrets. Although he had a rupture, he was tortured in the
+    government expected to learn all his secrets. Although he had a hernia, he was tortured in the
     Tower until he died. He gave away none of them. He was canonised in 1970 among the Forty Martyrs
     of England and Wales.
   prayer: >-

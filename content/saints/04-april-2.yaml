@@ -76,6 +76,7 @@
     students. The poor paid nothing, and sometimes found a banknote folded into the prescription. He
     would tell people frankly when he thought that they needed confession as well as medicine. He
     died in his armchair between patients one afternoon, aged forty-six, and was canonised in 1987.
+    Naples keeps his feast on November 16.
   prayer: >-
     Saint Giuseppe, you brought exact science and a warm heart to every bedside. Guide our doctors
     to see what is wrong, stay with those who are waiting for results, and provide for the sick who
@@ -103,7 +104,7 @@
     convent at Los Andes, taking the name Teresa of Jesus. Her letters home overflow with happiness,
     and say that God is infinite joy. Eleven months later she caught typhus, made her vows on her
     deathbed and died at nineteen. In 1993 she became Chile’s first saint, and crowds of young
-    people walk to her shrine every year.
+    people walk to her shrine every year. Chile and the Carmelites keep her feast on July 13.
   prayer: >-
     Saint Teresa, you found God’s joy on horseback and behind the grille of Carmel. Pray for the
     young people of Chile and of our own family, that they may discover how happy his friendship can
