@@ -402,11 +402,11 @@
   years: 1947–1984
   place: Poland
   patronage: [Solidarity trade union]
-  aliases: [Jerzy Popieluszko, George Popieluszko, Father Jerzy]
+  aliases: [George Popieluszko, Father Jerzy]
   bio: >-
     A farmer’s son from eastern Poland, Jerzy Popiełuszko was conscripted as a seminarian into an
     army unit designed to break vocations, and was punished for refusing to give up his rosary. His
-    health never recovered. He was an unremarkable curate in Warsaw until August 1980, when he was
+    health never recovered. He was a little-known priest in Warsaw until August 1980, when he was
     sent to say Mass for striking steelworkers and became their chaplain.
 
 

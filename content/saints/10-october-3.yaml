@@ -37,7 +37,7 @@
     A stone inscription at Cologne, usually dated to about the year 400, records that a man named
     Clematius rebuilt a church on the spot where some virgins had shed their blood for Christ. That
     is all that is known. Their names and number appear only centuries later, and the famous figure
-    of eleven thousand probably comes from a misread abbreviation.
+    of eleven thousand may come from a misread abbreviation.
 
 
     The medieval legend makes Ursula a British king’s daughter who put off marriage to a pagan
@@ -86,7 +86,7 @@
   years: 1920–2005
   place: Poland and Rome
   patronage: [World Youth Day, families, young people]
-  aliases: [Karol Wojtyła, Karol Wojtyla, JP2, Pope John Paul 2]
+  aliases: [Karol Wojtyła, JP2, Pope John Paul 2]
   celebrations: [john_paul_ii_pope]
   bio: >-
     Karol Wojtyła of Wadowice had lost his mother, brother and father by the age of twenty. Under

@@ -130,9 +130,10 @@
   bio: >-
     Bernhard Lichtenberg, a Silesian, served for forty years in the parishes of Berlin and became
     provost of Saint Hedwig’s Cathedral. As early as 1935 he protested to the government about
-    cruelty in a concentration camp. After the pogrom of November 1938 he told his congregation that
-    the synagogue burning outside was also a house of God, and from then on he prayed publicly every
-    evening for the Jews and for prisoners. He also wrote to condemn the killing of disabled people.
+    cruelty in a concentration camp. After the pogrom of November 1938 he is reported to have told
+    his congregation that the synagogue burning outside was also a house of God, and from then on he
+    prayed publicly every evening for the Jews and for prisoners. He also wrote to condemn the
+    killing of disabled people.
 
 
     Denounced in 1941, he told his interrogators that the deported Jews were his neighbours and

@@ -148,10 +148,10 @@
   aliases: [Roque González de Santa Cruz, Roch Gonzalez]
   bio: >-
     Roque González was born in Asunción to a leading Spanish family and spoke Guaraní from
-    childhood. Ordained in his early twenties, he joined the Jesuits in 1609 to avoid promotion and
-    become a missionary. He was a pioneer of the reductions, settlements where the Guaraní could
-    live as Christians out of reach of the colonists who exploited their labour, an abuse that he
-    denounced even to his own brother.
+    childhood. Ordained in his early twenties, he declined high office in the diocese and joined the
+    Jesuits in 1609 to become a missionary. He was a pioneer of the reductions, settlements where
+    the Guaraní could live as Christians out of reach of the colonists who exploited their labour,
+    an abuse that he denounced even to his own brother.
 
 
     For nearly twenty years he founded one village after another along the Paraná and Uruguay

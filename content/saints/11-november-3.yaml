@@ -231,8 +231,8 @@
   bio: >-
     Paul Jerome Casanova, a sea captain’s son from the Ligurian coast, was educated in Rome and
     disappointed the uncle who meant him for medicine by becoming a Franciscan. He hoped to go to
-    China, but fell so ill that he was sent home to die. He promised Our Lady that if he recovered
-    he would spend his life for the conversion of sinners.
+    China, but fell so ill that he was not expected to live. He promised Our Lady that if he
+    recovered he would spend his life for the conversion of sinners.
 
 
     He kept his word for more than forty years, walking barefoot through Italy and Corsica and
