@@ -418,11 +418,12 @@
   aliases: [Bernardino of Siena, Bernardino degli Albizzeschi]
   celebrations: [bernardine_of_siena_priest]
   bio: >-
-    When plague struck Siena in 1400, Bernardine, an orphan of noble family not yet twenty, gathered
-    some friends and nursed the sick in the city’s great hospital for four months. Two years later
-    he joined the Franciscans. His voice was weak at first, but he became the most famous preacher
-    in Italy, walking from town to town and speaking for hours in the open squares. A cloth-worker
-    took down one course of his sermons word for word, with all the jokes, mimicry and asides.
+    When plague struck Siena in 1400, Bernardine, an orphan of noble family, then about twenty,
+    gathered some friends and nursed the sick in the city’s great hospital for four months. Two
+    years later he joined the Franciscans. His voice was weak at first, but he became the most
+    famous preacher in Italy, walking from town to town and speaking for hours in the open squares.
+    A cloth-worker took down one course of his sermons word for word, with all the jokes, mimicry
+    and asides.
 
 
     He attacked usury, gambling and above all the feuds that divided the cities. He would hold up a

@@ -323,8 +323,8 @@
     excommunicated King Charibert for his unlawful marriages, and wrote to Queen Brunhild begging
     her to hold her husband back from war with his brother. The plea was ignored. His friend the
     poet Venantius Fortunatus wrote his life. He was buried at the abbey church that he and
-    Childebert had founded in the meadows outside the city, which has been known ever since the
-    early Middle Ages as Saint-Germain-des-Prés.
+    Childebert had founded in the meadows outside the city, which is now known as
+    Saint-Germain-des-Prés.
   prayer: >-
     Saint Germanus, you gave until your household was alarmed, and pleaded with brothers not to go
     to war. Loosen our grip on what we own, and pray for families that are divided against

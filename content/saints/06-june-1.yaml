@@ -90,7 +90,7 @@
   role: Abbot
   years: d. c. 618
   place: Ireland
-  patronage: [Dublin, blackbirds]
+  patronage: [Dublin]
   aliases: [Coemgen, Caoimhín]
   bio: >-
     Kevin is said to have come of a royal family of Leinster and to have been educated by monks.

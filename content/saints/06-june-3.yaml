@@ -5,7 +5,7 @@
   role: Religious
   years: 1568–1591
   place: Italy
-  patronage: [young people, students, people with AIDS, caregivers]
+  patronage: [young people, students, people with AIDS, carers]
   aliases: [Luigi Gonzaga, Luis Gonzaga]
   celebrations: [aloysius_gonzaga_religious]
   bio: >-

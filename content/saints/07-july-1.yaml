@@ -71,12 +71,11 @@
     Bernardine Realino of Carpi was a doctor of law with a taste for poetry and a quick temper; as a
     young man he once wounded an opponent with his sword. He became an honest and successful
     magistrate in several Italian towns. The woman whom he loved died, and some years later, in
-    Naples, he made a retreat with the Jesuits and gave up his career to join them. He was
-    thirty-four.
+    Naples, he made a retreat with the Jesuits and in 1564 gave up his career to join them.
 
 
-    In 1574 he was sent to Lecce, in the heel of Italy, to see about a college. He stayed for
-    forty-two years. Each time that his superiors ordered him elsewhere, a fever or foul weather
+    Ten years later he was sent to Lecce, in the heel of Italy, to see about a college. He stayed
+    for forty-two years. Each time that his superiors ordered him elsewhere, a fever or foul weather
     prevented his leaving. He did the ordinary work of a priest, hearing confessions, teaching, and
     visiting the sick, prisoners and slaves, until the whole town depended on him. As he lay dying,
     the mayor and councillors came to his bedside with a formal request that he would go on looking

@@ -327,13 +327,13 @@
     and to carry it to the dying when no priest could come.
 
 
-    She was fifty-one when she and three companions made vows at Cherbourg, and she took the name
-    Marie-Madeleine. For years they were moved from one poor lodging to another, at one time a
-    stable, and even their priest advised them to give up. She refused. At seventy-six she bought
-    the ruined abbey of Saint-Sauveur-le-Vicomte, and in her eighties set about rebuilding its
-    church, sorting the stones with her own hands. When the new bell tower fell in a storm, she
-    began again. She died in her ninetieth year, leaving the Sisters of the Christian Schools of
-    Mercy firmly established, and was canonised in 1925.
+    In 1807 she and three companions made vows at Cherbourg, and she took the name Marie-Madeleine.
+    For years they were moved from one poor lodging to another, at one time a stable, and even their
+    priest advised them to give up. She refused. In her middle seventies she bought the ruined abbey
+    of Saint-Sauveur-le-Vicomte, and in her eighties set about rebuilding its church, sorting the
+    stones with her own hands. When the new bell tower fell in a storm, she began again. She died in
+    her ninetieth year, leaving the Sisters of the Christian Schools of Mercy firmly established,
+    and was canonised in 1925.
   prayer: >-
     Saint Marie-Madeleine, you sheltered the Lord under your stairs and were still carrying stones
     for him in old age. Pray that we may never think it too late to begin, or to begin again. Amen.

@@ -457,8 +457,8 @@
   celebrations: [peter_chrysologus_bishop]
   bio: >-
     Peter was born at Imola and trained by its bishop, Cornelius, whom he always spoke of as a
-    father. In about his fiftieth year he became Bishop of Ravenna, then the seat of the Western
-    emperors, and had the support of the Empress Galla Placidia in building its churches.
+    father. About 430 he became Bishop of Ravenna, then the seat of the Western emperors, and had
+    the support of the Empress Galla Placidia in building its churches.
 
 
     He is known almost entirely from his sermons, of which about a hundred and eighty survive. They
