@@ -76,44 +76,44 @@
     - rubric: >-
         It is customary to genuflect at “We adore thee”. Many add an Our Father, a Hail Mary and a
         Glory Be after each station.
-    - heading: 1. Jesus is condemned to death
+    - heading: 'First station: Jesus is condemned to death'
     - prayer: we-adore-thee
-    - scripture: Mark 15:14-15
+    - scripture: Mark 15:15
     - >-
       Pilate knows that the man before him has done nothing wrong. But the crowd is loud and his
       post is at risk, so he gives the order. The judge of all the world hears the sentence in
       silence.
     - >-
       Lord, when it would cost me something to defend the innocent, give me the courage to speak.
-    - heading: 2. Jesus takes up his Cross
+    - heading: 'Second station: Jesus takes up his Cross'
     - prayer: we-adore-thee
     - scripture: John 19:16-17
     - >-
       The beam is laid on shoulders already torn. He worked with wood for most of his life, and he
       knows what it weighs. He closes his hands on it and takes the first step.
     - Lord, help me to take up the duty that I have been walking around.
-    - heading: 3. Jesus falls the first time
+    - heading: 'Third station: Jesus falls the first time'
     - prayer: we-adore-thee
     - scripture: Isaiah 53:4
     - >-
       He has had no sleep and has lost much blood. His foot catches on the paving, and the one
       through whom the earth was made lies with his face against it. Then he gets to his knees.
     - Lord, when my own weakness takes me by surprise, keep me from despair.
-    - heading: 4. Jesus meets his Mother
+    - heading: 'Fourth station: Jesus meets his Mother'
     - prayer: we-adore-thee
     - scripture: Luke 2:34-35
     - >-
       Tradition places Mary at a turn of the street. She cannot lift the wood or stop the soldiers.
       She can let him see one face in that crowd that loves him, and she does.
     - Lord, be near to every parent who must watch a child suffer.
-    - heading: 5. Simon of Cyrene helps Jesus
+    - heading: 'Fifth station: Simon of Cyrene helps Jesus'
     - prayer: we-adore-thee
     - scripture: Mark 15:21
     - >-
       Simon was on his way in from the country and had other plans. He is given no choice. Yet Mark
       can name his two sons, as though the first Christians knew the family well.
     - Lord, let me find you under the burdens that I did not ask for.
-    - heading: 6. Veronica wipes the face of Jesus
+    - heading: 'Sixth station: Veronica wipes the face of Jesus'
     - prayer: we-adore-thee
     - scripture: Isaiah 53:2-3
     - >-
@@ -121,28 +121,28 @@
       likeness left upon it. What she did changed nothing about the sentence. For a moment he could
       see again.
     - Lord, do not let me withhold a small kindness because it is small.
-    - heading: 7. Jesus falls the second time
+    - heading: 'Seventh station: Jesus falls the second time'
     - prayer: we-adore-thee
     - scripture: Hebrews 4:15
     - >-
       Even with Simon’s help he goes down again. It is harder to rise now, for he knows how little
       strength is left and how far there is to go. He rises.
     - Lord, when I fall into the same sin again, bring me back to your mercy again.
-    - heading: 8. Jesus meets the women of Jerusalem
+    - heading: 'Eighth station: Jesus meets the women of Jerusalem'
     - prayer: we-adore-thee
     - scripture: Luke 23:27-28
     - >-
       They are weeping for him, and he stops to speak. With what breath he has, he turns their minds
       to their own children and to the days that are coming on the city.
     - Lord, let my sorrow for you change the way I live.
-    - heading: 9. Jesus falls the third time
+    - heading: 'Ninth station: Jesus falls the third time'
     - prayer: we-adore-thee
     - scripture: Psalm 22:16
     - >-
       The hill is in sight, and his body gives way altogether. Nothing waits for him at the top but
       the nails. He gathers himself and goes on, because he has not finished loving us.
     - Lord, lie beside those who cannot get up today, and be their strength.
-    - heading: 10. Jesus is stripped of his garments
+    - heading: 'Tenth station: Jesus is stripped of his garments'
     - prayer: we-adore-thee
     - scripture: John 19:23
     - >-
@@ -150,14 +150,14 @@
       as poor as he was at Bethlehem, with no one now to wrap him.
     - >-
       Lord, cover all who have been shamed or abused, and loosen my hold on what I possess.
-    - heading: 11. Jesus is nailed to the Cross
+    - heading: 'Eleventh station: Jesus is nailed to the Cross'
     - prayer: we-adore-thee
     - scripture: Luke 23:33-34
     - >-
       These hands touched lepers and blessed children. Now they are fastened open. While the hammer
       is still at work he is praying for the men who hold it.
     - Lord, I name before you the person I find hardest to forgive.
-    - heading: 12. Jesus dies on the Cross
+    - heading: 'Twelfth station: Jesus dies on the Cross'
     - prayer: we-adore-thee
     - scripture: Luke 23:44-46
     - rubric: Kneel, if you can, and keep silence for a while.
@@ -165,14 +165,14 @@
       He has given paradise to a thief and his Mother to a friend. Only his breath remains, and he
       gives that to the Father.
     - Lord, you died for me. Be with me in the hour of my own death.
-    - heading: 13. Jesus is taken down from the Cross
+    - heading: 'Thirteenth station: Jesus is taken down from the Cross'
     - prayer: we-adore-thee
     - scripture: John 19:38
     - >-
       Joseph of Arimathea, who was afraid to be known as a disciple, now asks openly for the body.
       Christians have long pictured it laid in Mary’s lap, where it first lay.
     - Lord, comfort those who are holding their dead.
-    - heading: 14. Jesus is laid in the tomb
+    - heading: 'Fourteenth station: Jesus is laid in the tomb'
     - prayer: we-adore-thee
     - scripture: Matthew 27:59-61
     - >-

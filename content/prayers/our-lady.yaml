@@ -69,6 +69,99 @@
     - scripture: Luke 1:46-55
     - prayer: glory-be
 
+- id: litany-of-loreto
+  title: The Litany of Loreto
+  group: our-lady
+  summary: Our Lady’s titles, often said after the Rosary
+  source: traditional
+  aliases: [Litany of the Blessed Virgin Mary]
+  text:
+    - |-
+      Lord, have mercy.
+      Christ, have mercy.
+      Lord, have mercy.
+      Christ, hear us.
+      Christ, graciously hear us.
+    - rubric: 'After each: Have mercy on us.'
+    - |-
+      God the Father of heaven,
+      God the Son, Redeemer of the world,
+      God the Holy Spirit,
+      Holy Trinity, one God.
+    - rubric: 'After each: Pray for us.'
+    - |-
+      Holy Mary,
+      Holy Mother of God,
+      Holy Virgin of virgins.
+    - |-
+      Mother of Christ,
+      Mother of the Church,
+      Mother of mercy,
+      Mother of divine grace,
+      Mother of hope,
+      Mother most pure,
+      Mother most chaste,
+      Mother inviolate,
+      Mother undefiled,
+      Mother most amiable,
+      Mother most admirable,
+      Mother of good counsel,
+      Mother of our Creator,
+      Mother of our Saviour.
+    - |-
+      Virgin most prudent,
+      Virgin most venerable,
+      Virgin most renowned,
+      Virgin most powerful,
+      Virgin most merciful,
+      Virgin most faithful.
+    - |-
+      Mirror of justice,
+      Seat of wisdom,
+      Cause of our joy,
+      Spiritual vessel,
+      Vessel of honour,
+      Singular vessel of devotion,
+      Mystical rose,
+      Tower of David,
+      Tower of ivory,
+      House of gold,
+      Ark of the covenant,
+      Gate of heaven,
+      Morning star.
+    - |-
+      Health of the sick,
+      Refuge of sinners,
+      Solace of migrants,
+      Comforter of the afflicted,
+      Help of Christians.
+    - |-
+      Queen of angels,
+      Queen of patriarchs,
+      Queen of prophets,
+      Queen of apostles,
+      Queen of martyrs,
+      Queen of confessors,
+      Queen of virgins,
+      Queen of all saints,
+      Queen conceived without original sin,
+      Queen assumed into heaven,
+      Queen of the most holy Rosary,
+      Queen of families,
+      Queen of peace.
+    - versicle: Lamb of God, who takest away the sins of the world,
+    - response: Spare us, O Lord.
+    - versicle: Lamb of God, who takest away the sins of the world,
+    - response: Graciously hear us, O Lord.
+    - versicle: Lamb of God, who takest away the sins of the world,
+    - response: Have mercy on us.
+    - versicle: Pray for us, O holy Mother of God.
+    - response: That we may be made worthy of the promises of Christ.
+    - >-
+      Let us pray. Grant, we beseech thee, O Lord God, that we thy servants may enjoy perpetual
+      health of mind and body; and by the glorious intercession of blessed Mary, ever Virgin, may be
+      delivered from present sorrow and enjoy eternal gladness. Through Christ our Lord. Amen.
+
 - id: miraculous-medal
   title: O Mary, Conceived without Sin
   group: our-lady

@@ -14,6 +14,7 @@ const VARIANTS = {
   words: 'reading',
   versicle: 'reading',
   response: 'reading',
+  scripture: 'reading',
   heading: 'eyebrow',
   rubric: 'rubric',
   citation: 'caption',
@@ -37,7 +38,7 @@ export const Paragraphs = memo(function Paragraphs({
           variant={VARIANTS[kind]}
           level={kind === 'heading' ? 2 : undefined}
           centred={centred}
-          style={styles[kind]}
+          style={centred && kind === 'scripture' ? undefined : styles[kind]}
         >
           {SIGNS[kind] && <Span style={styles.sign}>{SIGNS[kind]}&nbsp;&nbsp;</Span>}
           {text}
@@ -63,6 +64,7 @@ const useStyles = makeStyles(({ colours }) => ({
   response: { marginTop: -10 },
   heading: { marginTop: 14, marginBottom: -4 },
   rubric: {},
+  scripture: { paddingLeft: 14, borderLeftWidth: 2, borderLeftColor: colours.gilt },
   citation: { marginTop: -8 },
   sign: { fontFamily: FONTS.readingItalic, color: colours.accent },
 }));

@@ -17,10 +17,14 @@ function practiceOf({ kind, refId }: FinishedPrayer): Practice {
 /** Logs a prayer on the day on which it ended, and ticks the habits linked to it. */
 export async function logPrayer(user: UserDb, prayer: FinishedPrayer, now: Stamp) {
   const { id, kind, refId, startedAt, seconds } = prayer;
-  await user
+  const logged = await user
     .insertInto('prayerSession')
     .values({ id, kind, refId, startedAt, minutes: Math.round(seconds / 60), day: now.day })
     .onConflict((conflict) => conflict.doNothing())
-    .execute();
+    .returning('id')
+    .executeTakeFirst();
+  if (!logged) return;
   await finishPractice(user, practiceOf(prayer), now);
+  // It stands for the Angelus, whichever page it was opened from.
+  if (refId === 'regina-caeli') await finishPractice(user, 'prayer:angelus', now);
 }

@@ -3,7 +3,7 @@ import type { Mysteries, Mystery } from '../../domain/rosary/mysteries';
 
 /** A stored paragraph may stand for another prayer, by its id, or for Scripture, by its citation. */
 export interface Block {
-  kind: Exclude<Paragraph['kind'], 'citation'> | 'prayer' | 'scripture';
+  kind: Exclude<Paragraph['kind'], 'citation'> | 'prayer';
   text: string;
 }
 

@@ -1,13 +1,14 @@
 import type { Day } from '../../domain/day';
 import { parseDevotionKey, type DevotionRef } from '../../domain/prayer/devotion';
-import type { Step } from '../../domain/prayer/steps';
+import { describePlace } from '../../domain/prayer/steps';
 import type { ContentDb } from '../content-db';
 import type { UserDb } from '../user-db';
 import { readOutline } from './devotions';
 
 export interface Unfinished extends DevotionRef {
   title: string;
-  step: Step;
+  /** "Decade 2 · Bead 4 of 10" */
+  place: string;
   /** When it was left. */
   day: Day;
 }
@@ -26,7 +27,8 @@ export async function listUnfinished(user: UserDb, openContent: () => Promise<Co
     const ref = parseDevotionKey(place.devotionId);
     const outline = ref && (await readOutline(await openContent(), ref));
     const step = outline?.steps[place.step];
-    if (ref && step) unfinished.push({ ...ref, title: outline.title, step, day: place.day });
+    if (!ref || !step) continue;
+    unfinished.push({ ...ref, title: outline.title, place: describePlace(step), day: place.day });
   }
   return unfinished;
 }

@@ -3,16 +3,14 @@ import type { ContentDb } from '../content-db';
 import { readPassage } from '../scripture/passage';
 import type { Block, StoredWording } from './tables';
 
-/** Up to this many verses read as one paragraph. More are a psalm or canticle, a verse to each. */
+/** Up to this many verses run on. More are a psalm or canticle, and each begins a line. */
 const SHORT_READING = 3;
 
 async function readScripture(content: ContentDb, citation: string): Promise<Paragraph[]> {
   const verses = (await readPassage(content, citation)).verses.map(({ text }) => text);
-  const texts = verses.length > SHORT_READING ? verses : [verses.join(' ')].filter(Boolean);
-  return [
-    ...texts.map((text): Paragraph => ({ kind: 'words', text })),
-    { kind: 'citation', text: citation },
-  ];
+  const text = verses.join(verses.length > SHORT_READING ? '\n' : ' ');
+  const reference: Paragraph = { kind: 'citation', text: citation };
+  return text ? [{ kind: 'scripture', text }, reference] : [reference];
 }
 
 async function expand(

@@ -26,7 +26,7 @@ export const PRAYER_FORMS = ['page', 'guided', 'timed'] as const;
 export type Language = Settings['prayerLanguage'];
 
 export interface Paragraph {
-  kind: 'words' | 'versicle' | 'response' | 'heading' | 'rubric' | 'citation';
+  kind: 'words' | 'versicle' | 'response' | 'heading' | 'rubric' | 'scripture' | 'citation';
   text: string;
 }
 
@@ -56,15 +56,19 @@ export const paragraphsIn = (wording: Wording, language: Language) =>
 /** What is said aloud, as against headings and directions. */
 export const spokenLines = (paragraphs: readonly Paragraph[]) =>
   paragraphs
-    .filter(({ kind }) => kind === 'words' || kind === 'versicle' || kind === 'response')
+    .filter(({ kind }) => kind !== 'heading' && kind !== 'rubric' && kind !== 'citation')
     .map(({ text }) => text);
 
-/** A guided prayer's pages: each heading with what follows it. */
+/** A guided prayer's pages: each heading, such as "First station: …", with what follows it. */
 export function splitAtHeadings(paragraphs: readonly Paragraph[]) {
-  const pages: { title: string; paragraphs: Paragraph[] }[] = [];
+  const pages: { eyebrow?: string; title: string; paragraphs: Paragraph[] }[] = [];
   for (const paragraph of paragraphs) {
-    if (paragraph.kind === 'heading') pages.push({ title: paragraph.text, paragraphs: [] });
-    else pages.at(-1)?.paragraphs.push(paragraph);
+    if (paragraph.kind === 'heading') {
+      const [title = '', eyebrow] = paragraph.text.split(': ').reverse();
+      pages.push({ eyebrow, title, paragraphs: [] });
+    } else {
+      pages.at(-1)?.paragraphs.push(paragraph);
+    }
   }
   return pages;
 }

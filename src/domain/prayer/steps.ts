@@ -1,4 +1,4 @@
-import { stringBeads, type BeadOrder, type Saying } from './bead-order';
+import { stringBeads, type BeadKind, type BeadOrder, type Saying } from './bead-order';
 
 const ORDINALS = [
   'First',
@@ -11,6 +11,9 @@ const ORDINALS = [
   'Eighth',
   'Ninth',
 ];
+
+const OPENING = 'Opening';
+const CLOSING = 'Closing';
 
 export const MOST_GROUPS = ORDINALS.length;
 
@@ -68,11 +71,12 @@ export function stepsOf(order: BeadOrder, titleOf: TitleOf): Step[] {
     });
     // An untitled group already shows the prayer's name as its title.
     const named = (id: string, otherwise: string) => (group.title ? titleOf(id) : otherwise);
+    const reflection = group.citation ? 'Meditation' : 'Invocation';
     const fruit = group.fruit && `Fruit of the mystery: ${group.fruit}`;
     return [
       ...markTurn('opens', [
         ...(group.citation ? [step(scriptureId(index), head, 'Scripture')] : []),
-        ...(group.meditation ? [step(meditationId(index), head, 'Meditation', fruit)] : []),
+        ...(group.meditation ? [step(meditationId(index), head, reflection, fruit)] : []),
         ...(onLarge ? [step(onLarge, head, named(onLarge, 'Large bead'))] : []),
         ...Array.from({ length: group.beads }, (_, at) =>
           step(
@@ -91,16 +95,18 @@ export function stepsOf(order: BeadOrder, titleOf: TitleOf): Step[] {
   }
 
   return [
-    ...sayingSteps('Opening', order.opening, centre, titleOf),
+    ...sayingSteps(OPENING, order.opening, centre, titleOf),
     ...groups.flatMap(groupSteps),
-    ...markTurn('closes', sayingSteps('Closing', order.closing, centre, titleOf)),
+    ...markTurn('closes', sayingSteps(CLOSING, order.closing, centre, titleOf)),
   ];
 }
 
-/** For each bead, the first step at which it has been reached. */
-export function firstSteps(steps: readonly Step[], beadCount: number): number[] {
-  return Array.from({ length: beadCount }, (_, bead) => {
-    const own = steps.findIndex((step) => step.bead === bead);
-    return own === -1 ? steps.findIndex((step) => step.bead > bead) : own;
-  });
-}
+/** The place in one line, for where the beads are not drawn. */
+export const describePlace = ({ eyebrow, title, counter }: Step) =>
+  eyebrow === OPENING || eyebrow === CLOSING ? `${eyebrow} · ${title}` : counter;
+
+/** For each bead, the step at which it is first prayed on. The centrepiece need only be passed. */
+export const firstSteps = (steps: readonly Step[], beads: readonly BeadKind[]): number[] =>
+  beads.map((kind, index) =>
+    steps.findIndex(({ bead }) => (kind === 'centre' ? bead >= index : bead === index)),
+  );

@@ -1,4 +1,5 @@
 import type { Instant } from '../moment';
+import { plural } from '../plural';
 
 /** `id` is taken when the prayer begins, so that finishing it twice logs it once. */
 export interface PrayerTime {
@@ -30,4 +31,9 @@ export function createStopwatch(nowMs: () => number, start: number, longestSilen
   }
 
   return { setRunning, read };
+}
+
+export function formatTimeSpent(seconds: number): string {
+  const minutes = Math.round(seconds / 60);
+  return minutes === 0 ? 'Under a minute' : plural(minutes, 'minute');
 }

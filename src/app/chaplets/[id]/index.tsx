@@ -1,0 +1,1 @@
+export { ChapletScreen as default } from '../../../features/beads/chaplet-screen';

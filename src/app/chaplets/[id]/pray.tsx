@@ -1,0 +1,1 @@
+export { ChapletPlayerScreen as default } from '../../../features/beads/player-screens';

@@ -1,0 +1,1 @@
+export { RosaryPlayerScreen as default } from '../../features/beads/player-screens';

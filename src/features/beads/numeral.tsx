@@ -1,0 +1,9 @@
+import { Text } from '../../ui/text';
+
+export function Numeral({ number }: { number: number }) {
+  return (
+    <Text variant="heading" tone="accent" centred style={{ minWidth: 16 }}>
+      {number}
+    </Text>
+  );
+}
