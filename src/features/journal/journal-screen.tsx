@@ -76,7 +76,12 @@ export function JournalScreen() {
       }}
     >
       {(entries.length > 0 || hasSearched) && (
-        <SearchField label="Search the journal" value={typed} onChange={setTyped} />
+        <SearchField
+          label="Search the journal"
+          placeholder="Search"
+          value={typed}
+          onChange={setTyped}
+        />
       )}
     </ListScreen>
   );

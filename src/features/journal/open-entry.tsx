@@ -46,7 +46,13 @@ export function OpenEntry({ id, day, initial, isNew, isStored }: Props) {
   return (
     <ScreenFrame
       parent="/journal"
-      bar={failure === null && <Text variant="caption">Saved as you write</Text>}
+      bar={
+        failure === null && (
+          <Text variant="caption" numberOfLines={1}>
+            Saved as you write
+          </Text>
+        )
+      }
       actions={
         writing && cramped ? (
           <Button kind="plain" label="Done" onPress={() => setWriting(false)} />
