@@ -52,8 +52,7 @@ export function Sheet({ title, subtitle, onClose, children }: Props) {
     >
       <GestureHandlerRootView style={styles.root}>
         <Backdrop colour={colours.scrim} onPress={close} />
-        {/* Takes the first focus, or a browser would scroll to a control that is still rising. */}
-        <View tabIndex={-1} onAccessibilityEscape={close} style={styles.column}>
+        <View onAccessibilityEscape={close} style={styles.column}>
           <BottomSheet
             ref={sheet}
             accessible={false}
@@ -64,6 +63,9 @@ export function Sheet({ title, subtitle, onClose, children }: Props) {
             animationConfigs={MOTION}
             enableDynamicSizing={false}
             enablePanDownToClose
+            enableOverDrag={false}
+            // Attached, it has a clipped frame that a browser scrolls to reach a rising control.
+            detached
             backgroundComponent={Paper}
             handleComponent={Handle}
             onChange={() => (risen.current = true)}
@@ -94,8 +96,6 @@ const useStyles = makeStyles(({ colours }) => ({
     maxWidth: COLUMN_WIDTH,
     alignSelf: 'center',
     pointerEvents: 'box-none',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   paper: {
     borderTopLeftRadius: 22,

@@ -1,5 +1,5 @@
 /** A verse that is scrolled to stands this far below the top. */
-const HEADROOM = 12;
+const HEADROOM = 6;
 /** A smaller movement is a slip of the thumb. */
 const NUDGE = 24;
 

@@ -21,6 +21,9 @@ import { chapterRoute } from '../../../widgets/reader-route';
 import { Ornament } from './ornament';
 import { useChapterScroll } from './use-chapter-scroll';
 
+// A browser would move the page by itself as the type grows, and that would pass for reading on.
+const UNANCHORED: object = { overflowAnchor: 'none' };
+
 interface Props extends ChapterAddress {
   verses: Verse[];
   summary?: string | null;
@@ -47,6 +50,7 @@ export function ChapterPage({ bookId, chapter, verses, summary, linkedKey }: Pro
       testID="chapter"
       onScroll={onScroll}
       scrollEventThrottle={16}
+      style={UNANCHORED}
       contentContainerStyle={[column, !landed && styles.unseen]}
     >
       <Column gap={6} onLayout={measureHeading} style={styles.heading}>

@@ -1,4 +1,11 @@
-import { useCallback, useEffect, useRef, useState, type ComponentRef } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ComponentRef,
+} from 'react';
 import type {
   LayoutChangeEvent,
   NativeScrollEvent,
@@ -22,7 +29,7 @@ export function useChapterScroll(address: ChapterAddress, verses: Verse[], linke
   // A link to the first verse shows the heading too.
   const landing = linkedIndex > 0 ? linkedIndex + 1 : 0;
   const [tracker] = useState(() => createScrollTracker(verses.length, landing));
-  const [landed, setLanded] = useState(landing === 0);
+  const [pinned, setPinned] = useState<{ y: number } | null>(null);
   const [markRead] = useMarkChapterReadMutation();
   const [turnTo] = useTurnToChapterMutation();
   const keepPlace = usePlaceKeeper();
@@ -34,12 +41,14 @@ export function useChapterScroll(address: ChapterAddress, verses: Verse[], linke
     if (linkedIndex < 0) void turnTo(address);
   }, [address, linkedIndex, turnTo]);
 
+  useLayoutEffect(() => {
+    if (pinned) scrollView.current?.scrollTo({ ...pinned, animated: false });
+  }, [pinned]);
+
   const measureVerse = useCallback(
     (index: number, height: number) => {
       const y = tracker.measure(index + 1, height);
-      if (y === null) return;
-      scrollView.current?.scrollTo({ y, animated: false });
-      setLanded(true);
+      if (y !== null) setPinned({ y });
     },
     [tracker],
   );
@@ -61,5 +70,6 @@ export function useChapterScroll(address: ChapterAddress, verses: Verse[], linke
     if (place) void keepPlace(place);
   }
 
+  const landed = landing === 0 || pinned !== null;
   return { scrollView, landed, onScroll, measureHeading, measureVerse };
 }
