@@ -149,7 +149,7 @@ test('the Fathers on the day’s Gospel are one tap away, and scroll by keyboard
   page,
 }) => {
   await page.goto('/readings/2026-12-13');
-  await button(page, /^Verse 6\. There was a man/).click();
+  await button(page, /^Verse 19\. And this is the testimony/).click();
   await page.getByRole('radio', { name: 'Catena Aurea' }).click();
   const fathers = page.getByRole('dialog').getByRole('heading', { level: 3 });
   await expect(fathers.first()).toBeInViewport();
@@ -164,7 +164,7 @@ test('a mistyped link says so, and a mistyped verse opens its chapter', async ({
   for (const [path, title] of [
     ['/bible/enoch', 'No such book'],
     ['/bible/jonah/5', 'No such chapter'],
-    ['/bible/jonah/1.5', 'No such chapter'],
+    ['/bible/jonah/1e0', 'No such chapter'],
     ['/bible/jonah/2?verse=x', 'Jonah 2'],
   ]) {
     await page.goto(path);

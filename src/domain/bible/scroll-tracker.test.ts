@@ -49,6 +49,8 @@ test('larger type keeps the same verse at the top', () => {
   const { layOut, scrollTo } = open(20);
   scrollTo(1000);
   expect(layOut(150)).toBe(1494);
+  // Where the page stood when only the first four blocks had been measured again.
+  expect(scrollTo(1194)).toBeNull();
   expect(scrollTo(1494)).toBeNull();
   expect(layOut(0)).toBeUndefined();
 });

@@ -17,6 +17,8 @@ export function createScrollTracker(verseCount: number, landing: number) {
   const heights = new Array<number>(verseCount + 1).fill(NaN);
   let anchor = landing;
   let lastOffset = 0;
+  /** Where the page has stood while being put right. News of these may yet come. */
+  let passed: number[] = [];
   /** Whether the person is on the way to the end, as against having been put there. */
   let underWay = landing === 0;
   let finished = false;
@@ -37,6 +39,7 @@ export function createScrollTracker(verseCount: number, landing: number) {
       if (height === 0 || Math.abs(height - (heights[block] ?? NaN)) < 1) return null;
       heights[block] = height;
       if (block >= anchor || Number.isNaN(topOf(anchor))) return null;
+      passed.push(lastOffset);
       lastOffset = topOf(anchor) - HEADROOM;
       return lastOffset;
     },
@@ -46,7 +49,10 @@ export function createScrollTracker(verseCount: number, landing: number) {
       if (height === 0 || Number.isNaN(topOf(anchor))) return null;
       const clamp = (value: number) => Math.max(0, Math.min(value, contentHeight - height));
       const [from, offset] = [clamp(lastOffset), clamp(viewport.offset)];
-      if (Math.abs(offset - from) < 2) return null;
+      const isAt = (place: number) => Math.abs(offset - clamp(place)) < 2;
+      if (!isAt(from) && passed.some(isAt)) return null;
+      passed = [];
+      if (isAt(from)) return null;
 
       const hidesEnd = (at: number) => !(at + height >= topOf(verseCount + 1) + NUDGE);
       if (hidesEnd(from) && anchor < verseCount) underWay = true;

@@ -8,7 +8,6 @@ import { RowCard } from '../../ui/card';
 import { Segmented } from '../../ui/choices';
 import { Row } from '../../ui/row';
 import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
 import { bookRoute } from './book-route';
 
 const TESTAMENTS = [
@@ -19,15 +18,13 @@ const TESTAMENTS = [
 const testamentOf = (id: SectionId) => (id === 'gospels' || id === 'letters' ? 'new' : 'old');
 
 const BookRow = memo(function BookRow({ book, read }: { book: Book; read: number }) {
+  const douayName = book.douayName !== book.name && `Douay: ${book.douayName}`;
+  const chapters =
+    read > 0 ? `${read} of ${book.chapterCount} read` : plural(book.chapterCount, 'chapter');
   return (
     <Row
       title={book.name}
-      detail={book.douayName === book.name ? null : `Douay: ${book.douayName}`}
-      trailing={
-        <Text variant="caption" tone={read > 0 ? 'accent' : 'quiet'} style={{ maxWidth: '45%' }}>
-          {read > 0 ? `${read} of ${book.chapterCount} read` : plural(book.chapterCount, 'chapter')}
-        </Text>
-      }
+      detail={[douayName, chapters].filter(Boolean).join(' · ')}
       onPress={() => router.push(bookRoute(book))}
     />
   );

@@ -12,6 +12,8 @@ import { VerseBreak } from './verse-break';
 
 /** Wide enough for the 176 of Psalm 119. */
 const MARGIN = 23;
+/** In ems. On a narrower screen long words need the margin too, and the number stands above. */
+const NARROW = 12;
 
 interface Props {
   verse: NumberedVerse;
@@ -38,8 +40,10 @@ function spokenName({ verse, bookmarked, highlighted }: Props): string {
 export const VerseLine = memo(function VerseLine(props: Props) {
   const { verse, index, bookmarked, highlighted, singledOut, onOpen, onMeasure } = props;
   const styles = useStyles();
-  const { colours, textScale } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { colours, textScale, readingSize } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  const scale = textScale * fontScale;
+  const hangs = width >= NARROW * readingSize * scale;
   const control = useRef<HostInstance>(null);
   const open = () => onOpen(verse, control.current);
   return (
@@ -55,8 +59,8 @@ export const VerseLine = memo(function VerseLine(props: Props) {
         style={[styles.verse, singledOut && styles.singledOut, highlighted && styles.highlighted]}
       >
         {highlighted && <View style={styles.stroke} />}
-        <View style={styles.line}>
-          <View style={[styles.margin, { width: MARGIN * textScale * fontScale }]}>
+        <View style={hangs && styles.line}>
+          <View style={hangs ? [styles.margin, { width: MARGIN * scale }] : styles.line}>
             <Text variant="small" tone={highlighted ? 'text' : 'accent'} style={styles.number}>
               {verse.continues ? '' : verse.number}
             </Text>
@@ -64,7 +68,7 @@ export const VerseLine = memo(function VerseLine(props: Props) {
               <Bookmark aria-hidden size={13} color={colours.accent} fill={colours.accent} />
             )}
           </View>
-          <Text variant="reading" style={[styles.text, !verse.number && styles.heading]}>
+          <Text variant="reading" style={[hangs && styles.text, !verse.number && styles.heading]}>
             {verse.text}
           </Text>
         </View>
@@ -101,6 +105,6 @@ const useStyles = makeStyles(({ colours }) => ({
   line: { flexDirection: 'row', alignItems: 'baseline', gap: 9 },
   margin: { alignItems: 'flex-end', gap: 2 },
   number: { fontFamily: FONTS.controlMedium, textAlign: 'right' },
-  text: { flex: 1, minWidth: 0, textAlign: 'left' },
+  text: { flex: 1, minWidth: 0 },
   heading: { fontFamily: FONTS.readingItalic, color: colours.quiet },
 }));

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { findChapter } from '../../../domain/bible/addresses';
 import { chapterTitle } from '../../../domain/bible/names';
@@ -23,16 +23,22 @@ import { SearchButton } from '../search-button';
 import { ChapterBar } from './chapter-bar';
 import { ChapterPage } from './chapter-page';
 
-function RunningHead({ book }: { book: Book }) {
+function RunningHead({ book, chapter }: { book: Book; chapter: number }) {
   return (
     <Touchable
-      aria-label={`Chapters of ${book.name}`}
+      aria-label={`${book.name} ${chapter}, choose a chapter`}
       onPress={() => router.dismissTo(bookRoute(book))}
       style={styles.runningHead}
     >
+      <View style={styles.balance} />
       <Text variant="eyebrow" numberOfLines={1} style={styles.name}>
         {book.name}
       </Text>
+      {book.chapterCount > 1 && (
+        <Text variant="eyebrow" style={styles.number}>
+          {chapter}
+        </Text>
+      )}
       <Icon glyph={ChevronDown} tone="accent" size={14} strokeWidth={2} />
     </Touchable>
   );
@@ -48,7 +54,7 @@ function Reader({ address, linkedKey }: { address: ChapterAddress; linkedKey: nu
   return (
     <ScreenFrame
       parent={bookRoute(book)}
-      bar={<RunningHead book={book} />}
+      bar={<RunningHead book={book} chapter={address.chapter} />}
       actions={
         <>
           <ReadingSizeButton />
@@ -88,7 +94,9 @@ export function ReaderScreen() {
 }
 
 const styles = StyleSheet.create({
-  // Two buttons stand on its right and one on its left.
-  runningHead: { flexDirection: 'row', alignItems: 'center', gap: 4, marginLeft: TOUCH_TARGET },
+  runningHead: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  // Two buttons stand on the right and one on the left. This gives way before the name does.
+  balance: { width: TOUCH_TARGET, flexShrink: 1e6 },
+  number: { flexShrink: 0 },
   name: { flexShrink: 1 },
 });
