@@ -116,6 +116,9 @@ describe('the prayer book', () => {
 
   test.each([
     ["Lord's prayer", 'our-father'],
+    ['hail mary', 'hail-mary'],
+    ['Our Father', 'our-father'],
+    ['stations', 'stations-of-the-cross'],
     ['salve reg', 'hail-holy-queen'],
     ['heartily sorry', 'act-of-contrition'],
     ['St. Michael', 'saint-michael'],

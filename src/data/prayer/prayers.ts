@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 
 import type { Day } from '../../domain/day';
 import type { Prayer, PrayerSummary } from '../../domain/prayer/prayer';
-import { prefixMatch, searchTerms } from '../../domain/search/match';
+import { looseMatch } from '../../domain/search/expressions';
+import { parseQuery } from '../../domain/search/query';
 import type { Settings } from '../../domain/settings';
 import { readLiturgicalDay } from '../calendar/days';
 import type { ContentDb } from '../content-db';
@@ -12,11 +13,12 @@ import { expandWording } from './wording';
 /** The whole book in its order, or what matches the typed words, best first. */
 export function findPrayers(content: ContentDb, typed: string): Promise<PrayerSummary[]> {
   const prayers = content.selectFrom('prayers').select(['id', 'prayers.title', 'summary', 'group']);
-  const match = prefixMatch(searchTerms(typed));
+  const match = looseMatch(parseQuery(typed, []).wanted);
   if (!match) return prayers.orderBy('position').execute();
   return prayers
     .innerJoin('prayerSearch', 'prayerSearch.rowid', 'position')
     .where(sql<boolean>`prayerSearch MATCH ${match}`)
+    .orderBy(sql`position IN (SELECT rowid FROM prayerSearch(${`title: (${match})`}))`, 'desc')
     .orderBy(sql`bm25(prayerSearch, 20, 1)`)
     .execute();
 }
