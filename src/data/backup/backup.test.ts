@@ -2,6 +2,7 @@ import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { describeWithTexts, openTestContent } from '../../../test/content';
 import { dump, NOT_EXPORTED, NOW, openTestUser, tableNames } from '../../../test/every-table';
 import { columnsOf, TABLE_NAMES } from '../../domain/backup/rows';
 import { importBackup, readBackupFile } from './backup';
@@ -28,6 +29,22 @@ test('a version 1 database and its backup still give the same records', async ()
   expect(dump(imported.sqlite)).toEqual(dump(migrated.sqlite));
   migrated.sqlite.close();
   rmSync(folder, { recursive: true });
+});
+
+describeWithTexts('after an update of the content', () => {
+  test('the verses that version 1 points at are still the same verses', async () => {
+    const { readingPlace, verseMark } = JSON.parse(VERSION_1).tables;
+    const verses = await openTestContent()
+      .selectFrom('verse')
+      .select('text')
+      .where('key', 'in', [verseMark[0].verseKey, readingPlace[0].verseKey])
+      .orderBy('key')
+      .execute();
+    expect(verses.map(({ text }) => text)).toEqual([
+      expect.stringContaining('In the beginning God created'),
+      expect.stringContaining('The first commandment of all'),
+    ]);
+  });
 });
 
 test('a file over 100 MB is refused before it is read', async () => {

@@ -2,7 +2,6 @@ import { CompiledQuery, sql } from 'kysely';
 
 import { columnsOf, TABLE_NAMES, type AnyRow, type Tables } from '../../domain/backup/rows';
 import { journalText } from '../../domain/journal/journal-text';
-import { sanitiseHtml } from '../../domain/journal/sanitise-html';
 import type { Settings } from '../../domain/settings';
 import type { UserDb, UserTables } from '../user-db';
 
@@ -43,6 +42,8 @@ async function insertRows(
 
 /** Call it in a transaction. Triggers rebuild `activeDay` as the rows go in. */
 export async function replaceTables(user: UserDb, incoming: Tables): Promise<void> {
+  // The journal uses the HTML parser too, and what two lazy chunks share would load at start.
+  const { sanitiseHtml } = await import('../../domain/journal/sanitise-html');
   const tables: Tables = {
     ...incoming,
     setting: incoming.setting.filter(travels),
