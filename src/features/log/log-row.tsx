@@ -18,7 +18,7 @@ export function LogRow({ entry: { id, type, day, hours, note, communion } }: { e
   return (
     <Touchable
       accessibilityHint="Edits the entry"
-      onPress={() => router.push({ pathname: '/log/[id]', params: { id } })}
+      onPress={() => router.navigate({ pathname: '/log/[id]', params: { id } })}
     >
       <Line gap={14} style={styles.row}>
         <Icon glyph={ICONS[type]} tone="accent" />

@@ -29,10 +29,14 @@ export function LogScreen() {
       title="Service & Mass Log"
       actions={
         lines.length > 0 && (
-          <Button kind="plain" label="Export hours" onPress={() => router.push('/log/export')} />
+          <Button
+            kind="plain"
+            label="Export hours"
+            onPress={() => router.navigate('/log/export')}
+          />
         )
       }
-      footer={<Button label="Add entry" icon={Plus} onPress={() => router.push('/log/new')} />}
+      footer={<Button label="Add entry" icon={Plus} onPress={() => router.navigate('/log/new')} />}
       list={{
         data: lines,
         keyExtractor: ({ entry }) => entry.id,
