@@ -117,6 +117,15 @@ test('an interrupted Rosary resumes at its bead, or starts afresh', async ({ pag
   await expect(counter(page)).toHaveText('Prayer 1 of 7');
 });
 
+test('a Rosary on one’s own beads ticks the habit too', async ({ page }) => {
+  await openRosary(page);
+  await button(page, 'I prayed on my own beads').click();
+  await button(page, 'Record it').click();
+  await expect(page.getByRole('alert')).toContainText('Your Rosary is recorded');
+  await button(page, 'Back').click();
+  await expect(page.getByRole('checkbox', { name: 'Rosary' })).toBeChecked();
+});
+
 test('a deep link meets the lock, and lands back after subscribing', async ({ page }) => {
   await openApp(page);
   await onboard(page, []);

@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 
 import { plural } from '../../domain/plural';
 import { usualMinutes, type Devotion } from '../../domain/prayer/devotion';
@@ -17,7 +18,7 @@ import { BeginButtons } from './begin-buttons';
 import { Numeral } from './numeral';
 import { OwnBeads } from './own-beads';
 
-function Outline({ devotion, about }: { devotion: Devotion; about: string }) {
+function Outline({ devotion, children }: { devotion: Devotion; children: ReactNode }) {
   const { kind, id, beads, order } = devotion;
   const count = beads.filter((bead) => bead === 'small' || bead === 'large').length;
   const titles = order.groups.flatMap(({ title }) => title ?? []);
@@ -33,7 +34,7 @@ function Outline({ devotion, about }: { devotion: Devotion; about: string }) {
           </Column>
         </Line>
       </Card>
-      <Text>{about}</Text>
+      {children}
       {titles.length > 0 && (
         <RowCard>
           {titles.map((title, index) => (
@@ -68,12 +69,16 @@ export function ChapletScreen() {
       footer={<BeginButtons kind="chaplet" id={id} />}
     >
       <Loaded query={devotion}>
-        {(found) => found && <Outline devotion={found} about={chaplet.about} />}
+        {(found) =>
+          found && (
+            <Outline devotion={found}>
+              <Text>{chaplet.about}</Text>
+              <Text variant="rubric">{provenance(chaplet)}</Text>
+            </Outline>
+          )
+        }
       </Loaded>
       <MakeHabit name={chaplet.title} link={`chaplet:${id}`} />
-      <Text variant="small" centred>
-        {provenance(chaplet)}
-      </Text>
     </Screen>
   );
 }

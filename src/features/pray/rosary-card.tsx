@@ -11,15 +11,17 @@ import { Card } from '../../ui/card';
 import { Beads } from '../../ui/drawings/beads';
 import { Column, Line } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { useTheme } from '../../ui/theme';
 
 export function RosaryCard() {
   const today = useToday();
+  const { textScale } = useTheme();
   const isSubscriber = useIsSubscriber();
   const [{ beads }] = useState(() => stringBeads(rosaryOrder()));
   return (
     <Card onPress={() => router.navigate('/rosary')}>
       <Line gap={18}>
-        <Beads beads={beads} width={84} />
+        <Beads beads={beads} width={84 / textScale} />
         <Column fill gap={4}>
           <Text variant="eyebrow">The Rosary</Text>
           <Text variant="heading">{MYSTERY_NAMES[mysteriesOn(today)]}</Text>

@@ -41,10 +41,11 @@ interface Props extends Omit<ComponentProps<typeof Beads>, 'width'> {
 export function BeadDial({ caption, makeRoom, ...drawing }: Props) {
   const room = useRoom(useMemo(() => layOutBeads(drawing.beads).height, [drawing.beads]));
   const width = makeRoom ? null : room;
+  const { textScale } = useTheme();
   const centred = width !== null;
   return (
     <View style={centred ? styles.round : styles.beside}>
-      <Beads {...drawing} width={width ?? SMALL} />
+      <Beads {...drawing} width={width ?? SMALL / textScale} />
       <Column
         gap={4}
         fill={!centred}

@@ -33,7 +33,9 @@ export function StepView({ devotion: { beads, steps }, step, index, voiceProblem
   const paragraphs = paragraphsIn(step.wording, useSetting('prayerLanguage'));
   const reachedAt = useMemo(() => firstSteps(steps, beads), [steps, beads]);
   const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
-  useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [paragraphs]);
+  useEffect(() => {
+    scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [index]);
 
   return (
     <ScrollView
