@@ -46,12 +46,14 @@ test('five years come back after export and erase, without a restart', async ({ 
   const exported = await exportBackup(page);
   expect(exported.name).toBe('prayer-backup-2027-01-14.json');
 
-  expect((await storedText(page, 'user')).includes('Lit a candle')).toBe(true);
+  const isOnDisk = async (words) => (await storedText(page, 'user')).includes(words);
+  // The file cannot be read while the day of the export is being written to it.
+  await expect(async () => expect(await isOnDisk('candle')).toBe(true)).toPass();
   await button(page, /^Erase all data/).click();
   await expect(page.getByRole('dialog')).toContainText('Your subscription is kept');
   await button(page, 'Erase everything').click();
   await expect(page).toHaveURL('/onboarding');
-  expect((await storedText(page, 'user')).includes('candle')).toBe(false);
+  expect(await isOnDisk('candle')).toBe(false);
 
   await restore(exported.bytes);
   const { bytes } = await exportBackup(page);

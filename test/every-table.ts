@@ -54,7 +54,7 @@ export async function fillEveryTable(user, { days = 30, habits = 3 } = {}) {
     planDayDone: { runId: 'run', dayNumber: 1, day, doneAt: at },
     episodeDone: { episodeId: 'creation', day, doneAt: at },
     prayerPlace: {
-      devotionId: 'divine-mercy',
+      devotionId: 'chaplet:divine-mercy',
       sessionId: 'begun',
       step: 9,
       startedAt: at,
