@@ -21,15 +21,19 @@ export interface NumberedVerse extends Pick<Verse, 'key' | 'text'> {
 
 type Label = ChapterAddress & { number: string };
 
-const douayLabel = ({ bookId, chapter, verse }: Verse): Label => ({
+const labelAt = ({ bookId, chapter, verse }: VerseAddress): Label => ({
   bookId,
   chapter,
-  number: String(verse),
+  number: String(verse || ''),
 });
 
 function usualLabel(verse: Verse): Label {
-  const cited = keepsDouayNumbers(verse.bookId) ? null : parseCitation(citeVerse(verse.key))?.[0];
-  if (!cited) return douayLabel(verse);
+  if (keepsDouayNumbers(verse.bookId)) return labelAt(verse);
+  const [modern, another] = toModern(verse.key);
+  if (modern && !another) return labelAt(modern);
+  // Where it answers to several, it takes the numbers by which it is cited.
+  const cited = parseCitation(citeVerse(verse.key))?.[0];
+  if (!cited) return labelAt(verse);
   const { bookId, from, to } = cited;
   const number = from.verse === to.verse ? String(from.verse ?? '') : `${from.verse}-${to.verse}`;
   return { bookId, chapter: from.chapter, number };
@@ -96,7 +100,7 @@ export function numberPassage(passage: Pick<Passage, 'citation' | 'verses'>): Nu
     !toModern(verse.key).some((modern) => cites(citation, modern));
   return numberVerses(
     passage.verses,
-    (verse) => (byOlderChapters(verse) ? douayLabel(verse) : usualLabel(verse)),
+    (verse) => (byOlderChapters(verse) ? labelAt(verse) : usualLabel(verse)),
     (label, before = label) => {
       const sameBook = before.bookId === label.bookId;
       if (sameBook && before.chapter === label.chapter) return null;

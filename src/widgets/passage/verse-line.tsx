@@ -59,7 +59,7 @@ export const VerseLine = memo(function VerseLine(props: Props) {
         style={[styles.verse, singledOut && styles.singledOut, highlighted && styles.highlighted]}
       >
         {highlighted && <View style={styles.stroke} />}
-        <View style={hangs && styles.line}>
+        <View style={hangs ? styles.line : styles.stack}>
           <View style={hangs ? [styles.margin, { width: MARGIN * scale }] : styles.line}>
             <Text variant="small" tone={highlighted ? 'text' : 'accent'} style={styles.number}>
               {verse.continues ? '' : verse.number}
@@ -103,6 +103,7 @@ const useStyles = makeStyles(({ colours }) => ({
     backgroundColor: colours.gilt,
   },
   line: { flexDirection: 'row', alignItems: 'baseline', gap: 9 },
+  stack: { paddingLeft: 7 },
   margin: { alignItems: 'flex-end', gap: 2 },
   number: { fontFamily: FONTS.controlMedium, textAlign: 'right' },
   text: { flex: 1, minWidth: 0 },

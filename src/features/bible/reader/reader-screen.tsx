@@ -24,19 +24,22 @@ import { ChapterBar } from './chapter-bar';
 import { ChapterPage } from './chapter-page';
 
 function RunningHead({ book, chapter }: { book: Book; chapter: number }) {
+  const title = chapterTitle({ bookId: book.id, chapter });
+  // Apart, so that a long name is cut short and never the number.
+  const [name, number] = title.split(/ (?=\d+$)/);
   return (
     <Touchable
-      aria-label={`${book.name} ${chapter}, choose a chapter`}
+      aria-label={`${title}, choose a chapter`}
       onPress={() => router.dismissTo(bookRoute(book))}
       style={styles.runningHead}
     >
       <View style={styles.balance} />
       <Text variant="eyebrow" numberOfLines={1} style={styles.name}>
-        {book.name}
+        {name}
       </Text>
-      {book.chapterCount > 1 && (
+      {number && (
         <Text variant="eyebrow" style={styles.number}>
-          {chapter}
+          {number}
         </Text>
       )}
       <Icon glyph={ChevronDown} tone="accent" size={14} strokeWidth={2} />
