@@ -5,6 +5,7 @@ import { Cup } from '../../ui/drawings/cup';
 import { Screen } from '../../ui/screen';
 import { useTheme } from '../../ui/theme';
 import { PrivacyPromises } from '../../widgets/privacy-promises';
+import { RestoreFromBackup } from '../../widgets/backup/restore-from-backup';
 
 export function PrivacyPromise({
   onContinue,
@@ -19,7 +20,12 @@ export function PrivacyPromise({
       title="Between you and God"
       subtitle="A quiet place for daily prayer, Scripture and the sacraments."
       actions={<Button kind="plain" label="Skip" onPress={onSkip} />}
-      footer={<Button label="Continue" onPress={onContinue} />}
+      footer={
+        <>
+          <Button label="Continue" onPress={onContinue} />
+          <RestoreFromBackup />
+        </>
+      }
     >
       <View style={{ alignItems: 'center', paddingVertical: 8 }}>
         <Cup fill={1} size={190} dark={useTheme().dark} />

@@ -10,7 +10,9 @@ import { useLiturgicalDay } from '../../state/liturgy';
 import { IconButton } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Loaded } from '../../widgets/loaded';
+import { ExportSuggestion } from '../../widgets/backup/export-suggestion';
 import { SeasonLine } from '../../widgets/season-line';
+import { UnfinishedPrayers } from '../../widgets/unfinished-prayers';
 import { DailyHabits } from './daily-habits';
 import { ReadingsCard } from './readings-card';
 
@@ -38,7 +40,9 @@ export function TodayScreen() {
       <Loaded query={useHabitsQuery()}>
         {(habits) => <DailyHabits key={today} habits={habits} today={today} />}
       </Loaded>
+      <UnfinishedPrayers />
       <ReadingsCard day={today} />
+      <ExportSuggestion />
     </Screen>
   );
 }
