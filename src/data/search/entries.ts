@@ -28,7 +28,8 @@ const CATALOGUES: Record<'saints' | 'dictionary' | 'devotions', Catalogue[]> = {
       detail: "concat_ws(' · ', entry.role, entry.years)",
       text: `concat_ws(' ',
         (SELECT 'Also called ' || group_concat(value, ', ') || '.' FROM json_each(entry.aliases)),
-        (SELECT 'Patron of ' || group_concat(value, ', ') || '.' FROM json_each(entry.patronage)))`,
+        (SELECT 'Patron of ' || group_concat(value, ', ') || '.' FROM json_each(entry.patronage)),
+        entry.bio)`,
     },
   ],
   dictionary: [
@@ -51,6 +52,25 @@ const CATALOGUES: Record<'saints' | 'dictionary' | 'devotions', Catalogue[]> = {
       title: 'entry.title',
       detail: "'Novena'",
       text: "(SELECT 'For ' || group_concat(value, ', ') || '.' FROM json_each(entry.needs))",
+    },
+    {
+      kind: 'chaplet',
+      table: 'chaplets',
+      index: 'chapletSearch',
+      names: 'title',
+      title: 'entry.title',
+      detail: "'Chaplet'",
+      text: "entry.summary || '. ' || entry.about",
+    },
+    {
+      kind: 'prayer',
+      table: 'prayers',
+      index: 'prayerSearch',
+      names: 'title',
+      title: 'entry.title',
+      detail: "'Prayer · ' || entry.summary",
+      text: `(SELECT group_concat(value ->> 'text', ' ') FROM json_tree(entry.wording)
+        WHERE iif(type = 'object', value ->> 'kind', NULL) NOT IN ('prayer', 'scripture'))`,
     },
   ],
 };

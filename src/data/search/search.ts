@@ -41,7 +41,8 @@ export async function search(
   const { typed, part } = request;
   const jump = jumpFor(typed);
   // As words, "John 3:16" would find every note that has those three anywhere.
-  if (parseCitation(typed)) return { request, jump, douayNames: [], groups: [] };
+  if (parseCitation(typed) && (jump || typed.includes(':')))
+    return { request, jump, douayNames: [], groups: [] };
 
   const { wanted, douayNames } = parseQuery(typed, await readNames(content, typed));
   const groups: GroupResults[] = [];

@@ -31,7 +31,7 @@ async function noteHits(content: ContentDb, ids: number[]): Promise<TextHit[]> {
       id: String(note.id),
       key: note.firstKey,
       title: `${note.author ?? name} on ${citeNote(note)}`,
-      detail: note.author ? `${name}, ${date}` : date,
+      detail: note.author ? `${name}, ${date}` : `Note of ${date}`,
       text: note.text,
     };
   });

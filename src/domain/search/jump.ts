@@ -1,6 +1,7 @@
 import { bookByName } from '../scripture/book-names';
 import { formatCitation, parseCitation } from '../scripture/citation';
 import { resolveCitation } from '../scripture/resolve-citation';
+import { familiarPassage } from './familiar-passages';
 import { foldText } from './fold';
 
 export type Jump =
@@ -8,7 +9,7 @@ export type Jump =
 
 /** Where in the Bible the typed text points, if it is a citation or the name of a book. */
 export function jumpFor(typed: string): Jump | null {
-  const citation = parseCitation(typed);
+  const citation = parseCitation(familiarPassage(typed) ?? typed);
   if (citation && resolveCitation(citation).keys.length > 0) {
     return { kind: 'passage', title: formatCitation(citation) };
   }

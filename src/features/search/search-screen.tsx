@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { parseCitation } from '../../domain/scripture/citation';
 import { jumpFor } from '../../domain/search/jump';
 import { ScreenFrame } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
@@ -21,14 +22,14 @@ export function SearchScreen() {
 
   function openCitation() {
     const jump = jumpFor(request.typed);
-    if (jump?.kind === 'passage') router.push(jumpRoute(jump));
+    if (jump && parseCitation(request.typed)) router.push(jumpRoute(jump));
   }
 
   const field = (
     <View style={styles.field}>
       <SearchField
         label="Search"
-        placeholder="A word, name or verse"
+        placeholder="A word or a verse"
         value={request.typed}
         onChange={type}
         onSubmit={openCitation}

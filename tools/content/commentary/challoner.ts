@@ -12,6 +12,7 @@ const notesIn = (usfm: string) =>
       note
         .replace(/[,;]: (?=\\ft)/, ': ')
         .replace(/\?: (?=\\ft)/, '? ')
+        .replaceAll('\\ft', ' ')
         .replace(/\\f[a-z]+[* ]/g, ''),
     ),
   );

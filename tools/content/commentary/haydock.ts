@@ -56,7 +56,10 @@ function introductionLines({ textsDir, book }: Source, lines: UsfmLine[]): UsfmL
     : lines.filter(({ chapter, marker }) => !chapter && INTRODUCTION_MARKERS.includes(marker));
 }
 
-/** The introduction to the book follows the notes on its first verse. */
+/**
+ * The notes, with the book's introduction after those on its first verse. The edition's own Bible,
+ * with its summaries and marginal references, is left out.
+ */
 export function readHaydock(source: Source): NewNote[] {
   const lines = readUsfm(source.textsDir, 'haydock', source.book);
   const chapters = Map.groupBy(lines, ({ chapter }) => chapter);

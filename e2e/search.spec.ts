@@ -1,0 +1,70 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
+import { expect, openApp, skipOnboarding, skipWithoutTexts, test } from './support/app';
+
+test.beforeEach(async ({ page }) => {
+  skipWithoutTexts();
+  await openApp(page);
+  await skipOnboarding(page);
+  await page.goto('/search');
+});
+
+test('a modern name finds the Douay’s, in one part of the Bible, and leads to the verse', async ({
+  page,
+}) => {
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await page.keyboard.type('Elijah');
+  await expect(page.getByText('Also finding “Elias”')).toBeVisible();
+  await page.getByRole('radio', { name: 'Bible' }).click();
+  await page.getByRole('button', { name: /^Part of the Bible/ }).click();
+  await page.getByRole('radio', { name: 'Letters and Revelation' }).click();
+  await expect(page.getByText('2 verses')).toBeVisible();
+  await expect(page).toHaveURL('/search?q=Elijah&group=bible&part=letters');
+
+  await page.reload();
+  await page.getByRole('button', { name: /^James 5:17/ }).click();
+  await expect(page).toHaveURL(/\/bible\/james\/5/);
+  await page.goBack();
+  await expect(page.getByRole('searchbox')).toHaveValue('Elijah');
+});
+
+test('a typed citation opens its passage', async ({ page }) => {
+  await page.getByRole('searchbox').fill('jn 3:16');
+  await expect(page.getByRole('button', { name: /John 3:16 For God so loved/ })).toBeVisible();
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('heading', { name: 'John 3:16' })).toBeVisible();
+});
+
+test('a note unfolds where it stands', async ({ page }) => {
+  await page.getByRole('searchbox').fill('"miserable seaport"');
+  const note = page.getByRole('button', { name: /^Haydock on Jonah 1:3/ });
+  await note.click();
+  await expect(note).toHaveAttribute('aria-expanded', 'true');
+  await expect(page.getByText(/rescued by Perseus/)).toBeVisible();
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag22aa'])
+    .analyze();
+  expect(violations).toEqual([]);
+});
+
+test('scrolling brings later pages', async ({ page }) => {
+  await page.getByRole('searchbox').fill('the');
+  await page.getByRole('radio', { name: 'Bible' }).click();
+  await page.getByRole('button', { name: /^Genesis 1:1 / }).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(page.getByRole('button', { name: /^Genesis [34]:/ }).first()).toBeVisible({
+      timeout: 200,
+    });
+  }).toPass({ intervals: [100] });
+});
+
+test('punctuation gives results or none, and never an error', async ({ page }) => {
+  const results = page.getByText(/^[\d,]+ results?$/);
+  for (const typed of ["Lord's", 'Lord’s', 'OR', 'St. Paul']) {
+    await page.getByRole('searchbox').fill(typed);
+    await expect(results).toBeVisible();
+    await page.getByRole('searchbox').fill('"');
+    await expect(page.getByText('Nothing found')).toBeVisible();
+  }
+});
