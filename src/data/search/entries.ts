@@ -10,8 +10,10 @@ interface Catalogue {
   kind: EntryHit['kind'];
   table: keyof ContentTables;
   index: keyof ContentTables;
-  /** The index's columns that name an entry. */
-  names: string;
+  /** The index's columns that name an entry, its own name first. */
+  names: [string, ...string[]];
+  /** SQL that is true of the better-known entries. */
+  prominent?: string;
   title: string;
   detail: string;
   text: string;
@@ -23,7 +25,8 @@ const CATALOGUES: Record<'saints' | 'dictionary' | 'devotions', Catalogue[]> = {
       kind: 'saint',
       table: 'saints',
       index: 'saintSearch',
-      names: 'name aliases',
+      names: ['name', 'aliases'],
+      prominent: 'entry.id IN (SELECT saintId FROM saintCelebrations)',
       title: "concat_ws(' ', entry.title, entry.name)",
       detail: "concat_ws(' · ', entry.role, entry.years)",
       text: `concat_ws(' ',
@@ -37,7 +40,7 @@ const CATALOGUES: Record<'saints' | 'dictionary' | 'devotions', Catalogue[]> = {
       kind: 'dictionary',
       table: 'dictionaryTerms',
       index: 'dictionarySearch',
-      names: 'term aliases',
+      names: ['term', 'aliases'],
       title: 'entry.term',
       detail: "(SELECT group_concat(value, ', ') FROM json_each(entry.aliases))",
       text: 'entry.definition',
@@ -48,7 +51,7 @@ const CATALOGUES: Record<'saints' | 'dictionary' | 'devotions', Catalogue[]> = {
       kind: 'novena',
       table: 'novenas',
       index: 'novenaSearch',
-      names: 'title',
+      names: ['title'],
       title: 'entry.title',
       detail: "'Novena'",
       text: "(SELECT 'For ' || group_concat(value, ', ') || '.' FROM json_each(entry.needs))",
@@ -57,7 +60,7 @@ const CATALOGUES: Record<'saints' | 'dictionary' | 'devotions', Catalogue[]> = {
       kind: 'chaplet',
       table: 'chaplets',
       index: 'chapletSearch',
-      names: 'title',
+      names: ['title'],
       title: 'entry.title',
       detail: "'Chaplet'",
       text: "entry.summary || '. ' || entry.about",
@@ -66,7 +69,7 @@ const CATALOGUES: Record<'saints' | 'dictionary' | 'devotions', Catalogue[]> = {
       kind: 'prayer',
       table: 'prayers',
       index: 'prayerSearch',
-      names: 'title',
+      names: ['title'],
       title: 'entry.title',
       detail: "'Prayer · ' || entry.summary",
       text: `(SELECT group_concat(value ->> 'text', ' ') FROM json_tree(entry.wording)
@@ -98,7 +101,7 @@ function saintWords(wanted: readonly Wanted[]): readonly Wanted[] {
 /** A name may be found from its first letter, but the rest of an entry only from a longer start. */
 function matchesIn(catalogue: Catalogue, wanted: readonly Wanted[]) {
   const index = sql.table(catalogue.index);
-  const inName = (match: string) => `{${catalogue.names}}: (${match})`;
+  const inName = (match: string) => `{${catalogue.names.join(' ')}}: (${match})`;
   const has = (match: string) => sql`(entry.position IN (SELECT rowid FROM ${index}(${match})))`;
   const begunInName = inName(looseMatch(wanted));
   const anywhere = `(${begunInName}) OR (${looseMatch(wanted.map(withSparingPrefix))})`;
@@ -106,7 +109,9 @@ function matchesIn(catalogue: Catalogue, wanted: readonly Wanted[]) {
     SELECT ${catalogue.kind} AS kind, entry.id, ${sql.raw(catalogue.title)} AS title,
       ${sql.raw(catalogue.detail)} AS detail, coalesce(${sql.raw(catalogue.text)}, '') AS text,
       ${has(inName(exactMatch(wanted)))} AS named, ${has(begunInName)} AS begun,
-      ${has(exactMatch(wanted))} AS exact, found.rank AS score
+      ${has(exactMatch(wanted))} AS exact,
+      ${has(`${catalogue.names[0]}: (${looseMatch(wanted)})`)} AS ownName,
+      ${sql.raw(catalogue.prominent ?? '0')} AS prominent, found.rank AS score
     FROM ${index}(${anywhere}) AS found
     JOIN ${sql.table(catalogue.table)} AS entry ON entry.position = found.rowid`;
 }
@@ -124,7 +129,8 @@ export async function searchEntries(
     WITH matches AS MATERIALIZED (${sql.join(matches, sql` UNION ALL `)})
     SELECT kind, id, title, detail, text, named, (SELECT count(*) FROM matches) AS total
     FROM matches
-    ORDER BY named DESC, begun DESC, exact DESC, iif(begun, length(title), score), kind, id
+    ORDER BY named DESC, ownName DESC, begun DESC, exact DESC, prominent DESC,
+      iif(begun, length(title), score), kind, id
     LIMIT ${Math.max(limit, 1)} OFFSET ${offset}`.execute(content);
   return {
     group,

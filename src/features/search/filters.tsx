@@ -54,7 +54,9 @@ export function Filters({ results: { request, groups, douayNames }, total, onCha
   const offered = SEARCH_GROUPS.filter(
     (group) => group === chosen || groups.some((found) => found.group === group),
   );
-  const inBible = ['all', 'bible', 'commentary'].includes(chosen);
+  const shown = chosen === 'all' ? offered : [chosen];
+  const inBible =
+    shown.includes('bible') || shown.includes('commentary') || (chosen === 'all' && part !== 'all');
   return (
     <Column gap={6}>
       <Choices<SearchRequest['group']>

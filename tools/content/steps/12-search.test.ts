@@ -18,6 +18,8 @@ beforeAll(async () => {
   const contentDir = contentFolder({
     'saints/a.yaml': [
       saint('therese', { name: 'Thérèse of Lisieux', title: 'Saint' }),
+      saint('mark', { name: 'Mark', aliases: ['John Mark'] }),
+      saint('bosco', { name: 'John Bosco' }),
       saint('aelred', { name: 'Ælred' }),
       saint('stanislaw', { name: 'Stanisław Kostka' }),
       saint('anthony', { name: 'Anthony', patronage: ['lost things'] }),
@@ -36,6 +38,7 @@ beforeAll(async () => {
 test.each([
   ['saints', 'St. Therese', ['Saint Thérèse of Lisieux']],
   ['saints', 'saint THÉRÈSE of lis', ['Saint Thérèse of Lisieux']],
+  ['saints', 'john', ['John Bosco', 'Mark']],
   ['saints', 'ae', ['Ælred']],
   ['saints', 'stanislaw', ['Stanisław Kostka']],
   ['saints', 'patron saint of lost things', ['Anthony']],
