@@ -56,7 +56,7 @@ test('scrolling brings later pages', async ({ page }) => {
     await expect(page.getByRole('button', { name: /^Genesis [34]:/ }).first()).toBeVisible({
       timeout: 200,
     });
-  }).toPass({ intervals: [100] });
+  }).toPass({ intervals: [100], timeout: 30_000 });
 });
 
 test('punctuation gives results or none, and never an error', async ({ page }) => {
@@ -67,4 +67,11 @@ test('punctuation gives results or none, and never an error', async ({ page }) =
     await page.getByRole('searchbox').fill('"');
     await expect(page.getByText('Nothing found')).toBeVisible();
   }
+});
+
+test('results that grow and shrink under the keys lose no letter', async ({ page }) => {
+  const typed = 'the lord is my light and my salvation';
+  await page.getByRole('searchbox').pressSequentially(typed, { delay: 110 });
+  await expect(page.getByRole('searchbox')).toHaveValue(typed);
+  await expect(page.getByRole('button', { name: /^Psalm 27:1 / })).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { SearchRequest } from '../../domain/search/results';
 import { useSearchInfiniteQuery } from '../../state/search';
@@ -28,6 +28,7 @@ export function useSearch(request: SearchRequest) {
   });
   const showMore = useCallback(() => void turnPage.current?.(), []);
 
-  const pages = useDeferredValue(data?.pages);
+  // Never deferred: FlashList changes its layouts as it renders, and an abandoned render breaks it.
+  const pages = data?.pages;
   return { query: { currentData: error ? undefined : pages, error, refetch }, showMore };
 }

@@ -12,9 +12,11 @@ const referenceMark = (index: number) =>
 const withoutMarkup = (usfm: string) =>
   usfm
     .replace('B\\but', 'But')
+    // Romans 4:5 breaks off and begins again.
+    .replace(/^\\ft [^\\]*\\f\* \+ \\fr 4:5/, '')
     .replace(/\\f\*(?:iqt|qa|q)\b|\\(?:fqa|iqt)\*|\\f \+ \\fr 0:0|\\f[kt]/g, ' ')
     .replace(/\\+f\**|f\*$/g, '')
-    .replace(/p style="[^"]*"p&gt;|\+ r 4:5|_{2,}|(?<=\S)\[\d\]/g, '')
+    .replace(/p style="[^"]*"p&gt;|_{2,}|(?<=\S)\[\d\]/g, '')
     // The catchword "I." was taken for a Roman numeral.
     .replace(/(?<=^\s*|--- )1:(?=[A-Z])/g, 'I. ')
     .replace(/ ?∫ ?/g, ' / ')

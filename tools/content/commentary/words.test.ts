@@ -37,9 +37,12 @@ describeWithTexts('no word of the commentaries is lost', () => {
   const inMatthew15 = (where) => where.between('firstKey', 47_015_001, 47_015_038);
 
   test('Haydock', async () => {
+    const falseStart = /Abraham, before his vocation[^\\]*/;
     // The edition’s own Bible, with its headings and marginal references, is not imported.
     const scriptureAndTitles = /^\W?\\(v|p|x|c|cl|cd|s1|d|qa|id|ide|h|toc\d|i?mte?\d?)\b.*/gm;
-    const source = withoutMarkers(read('haydock/*.sfm').replace(scriptureAndTitles, ''));
+    const source = withoutMarkers(
+      read('haydock/*.sfm').replace(scriptureAndTitles, '').replace(falseStart, ''),
+    );
     // Second verse numbers such as "[or 24.]", the key "N.B.", and scraps of markup.
     expect(lostWords(source, await joined(notes('haydock')))).toEqual({
       or: 43,
