@@ -313,6 +313,7 @@
   place: England
   patronage: [Catholic education, Ordinariate of Our Lady of Walsingham]
   aliases: [Cardinal Newman]
+  celebrations: [john_henry_newman_priest]
   bio: >-
     A London banker’s son, Newman experienced at fifteen a conversion that left him certain of God
     for life. As an Anglican priest he drew Oxford to his sermons and led a movement to recall the

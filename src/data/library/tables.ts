@@ -1,27 +1,7 @@
-export const DICTIONARY_TOPICS = [
-  'doctrine',
-  'sacraments',
-  'liturgy',
-  'vestments-and-vessels',
-  'scripture',
-  'morals',
-  'prayer',
-  'canon-law',
-  'church-offices',
-  'religious-orders',
-  'councils',
-  'eastern-churches',
-  'art-and-architecture',
-  'latin-phrases',
-] as const;
+import type { DictionaryTopic } from '../../domain/library/dictionary';
+import type { SaintTitle } from '../../domain/library/saint';
 
-export type DictionaryTopic = (typeof DICTIONARY_TOPICS)[number];
-
-export const SAINT_TITLES = ['Saint', 'Saints', 'Blessed', 'Blesseds'] as const;
-
-export type SaintTitle = (typeof SAINT_TITLES)[number];
-
-export interface SaintRow {
+interface SaintRow {
   /** The saint's place in alphabetical order, from 1. It changes between builds; `id` does not. */
   position: number;
   id: string;
@@ -41,7 +21,7 @@ export interface SaintRow {
   prayer: string;
 }
 
-export interface DictionaryTermRow {
+interface DictionaryTermRow {
   /** The term's place in alphabetical order, from 1. It changes between builds; `id` does not. */
   position: number;
   id: string;
@@ -55,7 +35,7 @@ export interface DictionaryTermRow {
   seeAlso: string;
 }
 
-export interface TriviaQuestionRow {
+interface TriviaQuestionRow {
   id: string;
   /** From 1, the easiest, to 3. */
   level: number;
@@ -73,7 +53,7 @@ export interface TriviaQuestionRow {
  */
 export interface LibraryTables {
   saints: SaintRow;
-  /** `celebrationId` is romcal's. */
+  /** `celebrationId` is that of a liturgical day or of an optional memorial. */
   saintCelebrations: { celebrationId: string; saintId: string };
   saintSearch: { rowid: number; name: string; aliases: string; patronage: string };
   dictionaryTerms: DictionaryTermRow;

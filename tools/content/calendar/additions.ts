@@ -3,8 +3,17 @@ import type { OrdoDay } from '../../../src/domain/liturgy/lectionary';
 
 const dateOf = ({ day }: OrdoDay) => day.slice(5);
 
-function offer(day: OrdoDay, id: string, title: string): void {
-  if (day.rank === 'weekday') day.optionalMemorials.push({ id, title, colour: 'white' });
+/** The titles of the celebrations for which romcal has no id. */
+export const ADDED_CELEBRATIONS = {
+  john_henry_newman_priest: 'Saint John Henry Newman, Priest and Doctor of the Church',
+  day_of_prayer_for_the_legal_protection_of_unborn_children:
+    'Day of Prayer for the Legal Protection of Unborn Children',
+  independence_day: 'Independence Day',
+  thanksgiving_day: 'Thanksgiving Day',
+};
+
+function offer(day: OrdoDay, id: keyof typeof ADDED_CELEBRATIONS): void {
+  day.optionalMemorials.push({ id, title: ADDED_CELEBRATIONS[id], colour: 'white' });
 }
 
 /** What romcal lacks of the General Roman Calendar. */
@@ -15,13 +24,7 @@ export function addGeneralCelebrations(day: OrdoDay, eve: OrdoDay | undefined): 
     day.title = 'The Blessed Virgin Mary, Mother of the Church';
     day.colour = 'white';
   }
-  if (dateOf(day) === '10-09') {
-    offer(
-      day,
-      'john_henry_newman_priest',
-      'Saint John Henry Newman, Priest and Doctor of the Church',
-    );
-  }
+  if (dateOf(day) === '10-09' && day.rank === 'weekday') offer(day, 'john_henry_newman_priest');
 }
 
 /** What romcal lacks of the calendar of the United States. */
@@ -31,16 +34,12 @@ export function addUnitedStatesCelebrations(day: OrdoDay): void {
   if ((date === '01-22' && weekday !== 0) || (date === '01-23' && weekday === 1)) {
     // Every diocese observes it, so it names the day. The weekday's readings stand.
     day.celebrationId = 'day_of_prayer_for_the_legal_protection_of_unborn_children';
-    day.title = 'Day of Prayer for the Legal Protection of Unborn Children';
+    day.title = ADDED_CELEBRATIONS.day_of_prayer_for_the_legal_protection_of_unborn_children;
   }
-  if (date === '07-04') offer(day, 'independence_day', 'Independence Day');
+  if (date === '07-04' && day.rank === 'weekday') offer(day, 'independence_day');
   if (date >= '11-22' && date <= '11-28' && weekday === 4) {
     // Its Mass may replace even an obligatory memorial.
-    day.optionalMemorials.push({
-      id: 'thanksgiving_day',
-      title: 'Thanksgiving Day',
-      colour: 'white',
-    });
+    offer(day, 'thanksgiving_day');
   }
 }
 

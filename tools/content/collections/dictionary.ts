@@ -1,6 +1,6 @@
 import type * as v from 'valibot';
 
-import { DICTIONARY_TOPICS } from '../../../src/data/library/tables';
+import { TOPIC_NAMES, type DictionaryTopic } from '../../../src/domain/library/dictionary';
 import type { Collection } from '../authored/collection';
 import { fields, Id, oneOf, optionalList, prose, Text } from '../authored/fields';
 import { nearDuplicates } from '../authored/near-duplicates';
@@ -11,7 +11,7 @@ import { foldedPhrase } from '../authored/words';
 const TermSchema = fields({
   id: Id,
   term: Text,
-  topic: oneOf(DICTIONARY_TOPICS),
+  topic: oneOf(Object.keys(TOPIC_NAMES) as DictionaryTopic[]),
   aliases: optionalList(Text),
   definition: prose(25, 90),
   seeAlso: optionalList(Id),

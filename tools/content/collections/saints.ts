@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { SAINT_TITLES } from '../../../src/data/library/tables';
+import { SAINT_TITLES } from '../../../src/domain/library/saint';
 import { isCelebrationId } from '../authored/celebrations';
 import type { Collection } from '../authored/collection';
 import { fields, Id, MonthDay, oneOf, optionalList, prose, Text } from '../authored/fields';

@@ -1,0 +1,43 @@
+import { daysBetween, type Day } from '../day';
+
+export const TOPIC_NAMES = {
+  doctrine: 'Doctrine',
+  sacraments: 'Sacraments',
+  liturgy: 'Liturgy',
+  'vestments-and-vessels': 'Vestments and vessels',
+  scripture: 'Scripture',
+  morals: 'Morals',
+  prayer: 'Prayer',
+  'canon-law': 'Canon law',
+  'church-offices': 'Church offices',
+  'religious-orders': 'Religious orders',
+  councils: 'Councils',
+  'eastern-churches': 'Eastern Churches',
+  'art-and-architecture': 'Art and architecture',
+  'latin-phrases': 'Latin phrases',
+} as const;
+
+export type DictionaryTopic = keyof typeof TOPIC_NAMES;
+
+export interface TermSummary {
+  id: string;
+  term: string;
+  /** At least a line's worth of the definition. */
+  opening: string;
+}
+
+export interface Term {
+  id: string;
+  term: string;
+  topic: DictionaryTopic;
+  aliases: string[];
+  definition: string;
+  seeAlso: TermSummary[];
+}
+
+/** A prime larger than any dictionary, so that every term has its day before one comes again. */
+const STRIDE = 104_729;
+
+/** The alphabetical place, from 1, of a day's term. */
+export const placeOfDay = (day: Day, termCount: number) =>
+  ((Math.abs(daysBetween('2000-01-01', day)) * STRIDE) % termCount) + 1;
