@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 
-import type { Day } from '../domain/day';
+import type { Day, DaySpan } from '../domain/day';
 import { streakOf } from '../domain/progress/rules';
+import { runsOf } from '../domain/progress/runs';
 import type { UserDb } from './user-db';
 
 /** Days after today, left by flying west, are not counted until they come round again. */
@@ -24,4 +25,13 @@ export async function countCreditedDays(user: UserDb): Promise<number> {
       + (SELECT count(*) FROM keptDay WHERE day NOT IN (SELECT day FROM activeDay)) AS days
   `.execute(user);
   return rows[0]?.days ?? 0;
+}
+
+/** Every unbroken run of active days up to today, oldest first. */
+export async function listRuns(user: UserDb, today: Day): Promise<DaySpan[]> {
+  // One value crosses from SQLite far faster than a row for each day of ten years.
+  const { rows } = await sql<{ days: string | null }>`
+    SELECT group_concat(day) AS days
+    FROM (SELECT day FROM activeDay WHERE day <= ${today} ORDER BY day)`.execute(user);
+  return runsOf(rows[0]?.days?.split(',') ?? []);
 }

@@ -25,7 +25,3 @@ export function crossJourney(creditedDays: number) {
 export function bonsaiStage(streak: number): number {
   return Math.min(LAST_BONSAI_STAGE, Math.floor(streak / DAYS_PER_BONSAI_STAGE));
 }
-
-export function gardenPlants(completed: { novenas: number; plans: number; chapters: number }) {
-  return completed.novenas + completed.plans + Math.floor(completed.chapters / CHAPTERS_PER_PLANT);
-}
