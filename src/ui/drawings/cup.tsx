@@ -38,8 +38,10 @@ const GILDING = [
   '#9C7020',
   '#C0953B',
 ];
+// Deeper than the gilding and without its highlight, so that the level shows in a small cup.
+const FILLING = ['#A9761A', '#D9A634', '#C8922A', '#A9761A', '#8F6214'];
 const ENGRAVING = '#75540F';
-const LIGHT = { line: '#85631A', empty: '#FBF4DF', inside: '#F1E4BE', rays: '#B8892B' };
+const LIGHT = { line: '#85631A', empty: '#FFFCF2', inside: '#F1E4BE', rays: '#B8892B' };
 const DARK = { line: '#D9B45B', empty: '#332C1C', inside: '#1B1810', rays: '#E4C169' };
 
 interface CupProps {
@@ -68,6 +70,11 @@ export function Cup({ fill, size, dark }: CupProps) {
         <LinearGradient id={`${id}gold`} x1="0" y1="0" x2="1" y2="0">
           {GILDING.map((colour, index) => (
             <Stop key={colour} offset={index / (GILDING.length - 1)} stopColor={colour} />
+          ))}
+        </LinearGradient>
+        <LinearGradient id={`${id}filling`} x1="0" y1="0" x2="1" y2="0">
+          {FILLING.map((colour, index) => (
+            <Stop key={index} offset={index / (FILLING.length - 1)} stopColor={colour} />
           ))}
         </LinearGradient>
         <RadialGradient id={`${id}glow`}>
@@ -105,14 +112,14 @@ export function Cup({ fill, size, dark }: CupProps) {
         <Path d={BOWL} fill={empty} />
         <Path d={CROSS} fill={rays} />
         <G clipPath={url('filled')}>
-          <Path d={BOWL} fill={url('gold')} />
-          <Path d={CROSS} fill="#FFF4CC" transform="translate(0.5 0.6)" />
-          <Path d={CROSS} fill={ENGRAVING} />
+          <Path d={BOWL} fill={url('filling')} />
+          <Path d={CROSS} fill={ENGRAVING} transform="translate(0.5 0.6)" />
+          <Path d={CROSS} fill="#FFF4CC" />
         </G>
         <G clipPath={url('bowl')}>
-          <Path d={surface} fill="none" stroke={line} strokeWidth={0.9} />
+          <Path d={surface} fill="none" stroke={line} strokeWidth={1.6} />
         </G>
-        <Path d={GLINT} fill="#FFF4CC" opacity={dark ? 0.3 : 0.9} />
+        <Path d={GLINT} fill="#FFF4CC" opacity={0.4} />
         <Path d={BOWL} fill="none" stroke={line} strokeWidth={1.4} />
         <Ellipse {...RIM} fill={inside} />
         <Ellipse {...RIM} fill="#B3842A" opacity={elevation} />

@@ -23,7 +23,7 @@ export function useVerseSheet() {
 
   const open: OpenVerse = useCallback(
     (verse, control) => {
-      import('./verse-sheet').then(
+      import('../reanimated').then(
         (loaded) => setOpened((already) => already ?? { Sheet: loaded.VerseSheet, verse, control }),
         () => notify('The commentary could not be opened. Tap the verse to try again.'),
       );

@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import { LineChart } from 'react-native-wagmi-charts';
+
+// The library keeps this much of its height for cursor labels, which are drawn elsewhere here.
+const RESERVED = 40;
+const GUTTER = 4;
+// Two periods are different things, and one should not melt into the other.
+const PATH = { isTransitionEnabled: false };
+
+interface Props {
+  /** At least two. */
+  values: number[];
+  /** The value at the top edge. The bottom edge is zero. */
+  top: number;
+  width: number;
+  height: number;
+  colour: string;
+}
+
+export const LinePlot = memo(function LinePlot({ values, top, width, height, colour }: Props) {
+  return (
+    <LineChart.Provider
+      data={values.map((value, timestamp) => ({ timestamp, value }))}
+      yRange={{ min: 0, max: top }}
+    >
+      <LineChart
+        width={width}
+        height={height + 2 * GUTTER + RESERVED}
+        yGutter={GUTTER}
+        style={{ marginTop: -GUTTER }}
+      >
+        <LineChart.Path color={colour} width={2} showInactivePath={false} pathProps={PATH}>
+          <LineChart.Gradient />
+        </LineChart.Path>
+      </LineChart>
+    </LineChart.Provider>
+  );
+});
