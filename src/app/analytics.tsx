@@ -1,0 +1,1 @@
+export { AnalyticsScreen as default } from '../features/progress/analytics/analytics-screen';
