@@ -1,8 +1,12 @@
 import { readLiturgicalDay } from '../data/calendar/days';
 import { readMasses } from '../data/calendar/masses';
 import type { Day } from '../domain/day';
+import { isSaturdayEvening } from '../domain/liturgy/sunday-eve';
 import { api, fromContent } from './api';
-import { useSetting } from './hooks';
+import { useAppSelector, useSetting } from './hooks';
+import { session } from './session';
+
+const { selectToday, selectWallClock } = session.selectors;
 
 const { useLiturgicalDayQuery, useMassesQuery } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -16,3 +20,10 @@ export const useLiturgicalDay = (day: Day) =>
   useLiturgicalDayQuery({ day, choice: useSetting('calendar') });
 
 export const useMasses = (day: Day) => useMassesQuery({ day, choice: useSetting('calendar') });
+
+export const useIsSaturdayEvening = () =>
+  useAppSelector((state) => isSaturdayEvening(selectToday(state), selectWallClock(state)));
+
+/** The date from midnight to midnight, whenever the person's own day ends. */
+export const useCivilDay = (): Day =>
+  useAppSelector((state) => selectWallClock(state).slice(0, 10));

@@ -24,6 +24,7 @@ import { Column, Line } from '../ui/layout';
 import { Text } from '../ui/text';
 import { makeStyles } from '../ui/theme';
 import { Touchable, type TouchableProps } from '../ui/touchable';
+import { Swipeable } from './liturgy/swipeable';
 
 interface Props {
   month: Month;
@@ -39,14 +40,14 @@ function weeksOf(month: Month): Day[][] {
 }
 
 export function MonthGrid({ month, onChangeMonth, lastMonth, renderDay }: Props) {
+  const isLast = lastMonth !== undefined && month >= lastMonth;
+  const turn = (step: number) => {
+    if (step < 0 || !isLast) onChangeMonth(addMonths(month, step));
+  };
   return (
     <Column gap={2}>
       <Line gap={0}>
-        <IconButton
-          label="Previous month"
-          icon={ChevronLeft}
-          onPress={() => onChangeMonth(addMonths(month, -1))}
-        />
+        <IconButton label="Previous month" icon={ChevronLeft} onPress={() => turn(-1)} />
         <Column fill>
           <Text variant="heading" centred aria-live="polite">
             {formatMonth(month)}
@@ -55,11 +56,11 @@ export function MonthGrid({ month, onChangeMonth, lastMonth, renderDay }: Props)
         <IconButton
           label="Next month"
           icon={ChevronRight}
-          disabled={lastMonth !== undefined && month >= lastMonth}
-          onPress={() => onChangeMonth(addMonths(month, 1))}
+          disabled={isLast}
+          onPress={() => turn(1)}
         />
       </Line>
-      <Line gap={2} aria-hidden>
+      <Line gap={0} aria-hidden>
         {WEEKDAYS.map((weekday) => (
           <Column key={weekday} fill>
             <Text variant="small" centred>
@@ -68,15 +69,17 @@ export function MonthGrid({ month, onChangeMonth, lastMonth, renderDay }: Props)
           </Column>
         ))}
       </Line>
-      {weeksOf(month).map((week) => (
-        <Line key={week[0]} gap={2}>
-          {week.map((day) => (
-            <Column key={day} fill>
-              {monthOf(day) === month && renderDay(day)}
-            </Column>
-          ))}
-        </Line>
-      ))}
+      <Swipeable onSwipe={turn}>
+        {weeksOf(month).map((week) => (
+          <Line key={week[0]} gap={0} style={{ alignItems: 'stretch' }}>
+            {week.map((day) => (
+              <Column key={day} fill>
+                {monthOf(day) === month && renderDay(day)}
+              </Column>
+            ))}
+          </Line>
+        ))}
+      </Swipeable>
     </Column>
   );
 }

@@ -1,5 +1,6 @@
 import { openTestContent } from '../../../test/content';
 import { calendarChoiceFor } from '../../domain/liturgy/calendar-choice';
+import { describeCycle, describeWeek } from '../../domain/liturgy/describe-day';
 import { readLiturgicalDay } from './days';
 
 const content = openTestContent();
@@ -81,4 +82,15 @@ test('the day of prayer of January 22 is American, and yields to a Sunday', asyn
 
 test.each(['2019-12-31', '2076-01-01'])('%s is outside the calendar', async (day) => {
   expect(await read('US', day)).toBeNull();
+});
+
+test.each([
+  ['2027-02-11', 'Lent', 'Year B'],
+  ['2027-03-23', 'Holy Week', 'Year B'],
+  ['2027-03-30', 'Octave of Easter', 'Year B'],
+  ['2027-11-27', 'Week 34 in Ordinary Time', 'Year B, weekday cycle I'],
+  ['2027-11-28', 'Week 1 of Advent', 'Year C'],
+])('%s lies in %s of %s', async (date, week, cycle) => {
+  const day = await read('US', date);
+  expect([describeWeek(day), describeCycle(day)]).toEqual([week, cycle]);
 });

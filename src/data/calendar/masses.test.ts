@@ -74,3 +74,11 @@ test('Palm Sunday begins with the procession', async () => {
     citations: ['Mark 11:1-10', 'John 12:12-16'],
   });
 });
+
+test.each([
+  ['2027-12-24', 'vigil', 'christmas', 'white'],
+  ['2027-05-15', 'vigil', 'easter', 'red'],
+  ['2027-06-05', 'boniface_of_mainz_bishop', 'ordinary', 'red'],
+])('on %s the Mass "%s" has its own season and colour', async (day, id, season, colour) => {
+  expect(await read(day)).toContainEqual(expect.objectContaining({ id, season, colour }));
+});

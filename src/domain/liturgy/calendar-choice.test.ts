@@ -1,4 +1,4 @@
-import { calendarChoiceFor } from './calendar-choice';
+import { calendarChoiceFor, usualChoiceOf } from './calendar-choice';
 
 test.each([
   ['US', 'us', 'sunday', true, true],
@@ -18,4 +18,12 @@ test.each([
     ascensionOnSunday,
     corpusChristiOnSunday,
   });
+});
+
+test.each([
+  ['us', 'IE', 'US'],
+  ['general', 'IE', 'IE'],
+  ['general', 'US', null],
+])('changing to the %s calendar in %s starts from the custom of %s', (calendar, region, custom) => {
+  expect(usualChoiceOf(calendar, region)).toEqual(calendarChoiceFor(custom));
 });

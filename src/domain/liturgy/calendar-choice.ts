@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 export const CALENDARS = ['general', 'us'] as const;
+export const CALENDAR_NAMES = { general: 'General Roman Calendar', us: 'United States' } as const;
 export const EPIPHANY_RULES = ['january6', 'sunday', 'sundayIfSaturdayOrMonday'] as const;
 
 export const CalendarChoiceSchema = v.object({
@@ -43,4 +44,25 @@ export function calendarChoiceFor(region: string | null): CalendarChoice {
     default:
       return UNIVERSAL;
   }
+}
+
+/** Where someone starts on changing calendar: their region's custom, or else the calendar's own. */
+export function usualChoiceOf(calendar: CalendarChoice['calendar'], region: string | null) {
+  const regional = calendarChoiceFor(calendar === 'us' ? 'US' : region);
+  return regional.calendar === calendar ? regional : UNIVERSAL;
+}
+
+/** "Epiphany on Sunday, the Ascension on Thursday, Corpus Christi on Sunday" */
+export function describeTransfers(choice: CalendarChoice): string {
+  const { epiphany, ascensionOnSunday, corpusChristiOnSunday } = choice;
+  if (epiphany === 'sunday' && ascensionOnSunday && corpusChristiOnSunday) {
+    return 'Epiphany, the Ascension and Corpus Christi on Sunday';
+  }
+  const on = (sunday: boolean) => (sunday ? 'on Sunday' : 'on Thursday');
+  const epiphanyDay = {
+    january6: 'January 6',
+    sunday: 'Sunday',
+    sundayIfSaturdayOrMonday: 'January 6 or a Sunday next to it',
+  }[epiphany];
+  return `Epiphany on ${epiphanyDay}, the Ascension ${on(ascensionOnSunday)}, Corpus Christi ${on(corpusChristiOnSunday)}`;
 }

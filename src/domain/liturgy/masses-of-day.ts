@@ -17,6 +17,13 @@ const PRINCIPAL_MASS_TITLES: Record<string, string> = {
   holy_saturday: 'Easter Vigil',
 };
 
+const OCCASIONS: Partial<Record<LectionaryMass, string>> = {
+  optional: 'Suggested readings',
+  chrism: 'At the cathedral, often on an earlier day',
+  vigil: 'In the evening',
+  extended_vigil: 'In the evening',
+};
+
 /** Sunday feasts that have one reading before the Gospel in the years when they fall on a weekday. */
 const SUNDAY_FEASTS = ['baptism_of_the_lord', 'holy_family_of_jesus_mary_and_joseph'];
 
@@ -43,6 +50,8 @@ function principalMass(lectionary: LectionaryRow[], day: OrdoDay): Mass {
   return {
     id: 'day',
     title: PRINCIPAL_MASS_TITLES[day.celebrationId] ?? 'Mass of the Day',
+    season: day.season,
+    colour: day.colour,
     readings: inOrderOfMass(isShortened ? withOneReadingBeforeGospel(slots) : slots),
   };
 }
@@ -56,6 +65,9 @@ export function massesOfDay(
   const mass = (id: string | null, kind: LectionaryMass, title: string, day = today): Mass => ({
     id: kind === 'optional' && id ? id : kind,
     title,
+    occasion: OCCASIONS[kind],
+    season: day.season,
+    colour: day.colour,
     readings: inOrderOfMass(slotsOf(lectionary, id, kind, cyclesOf(day))),
   });
   const masses = [
@@ -68,10 +80,11 @@ export function massesOfDay(
       'optional',
       today.rank === 'weekday' ? 'Optional Readings of the Week' : today.title,
     ),
-    ...today.optionalMemorials.map(({ id, title }) => {
+    ...today.optionalMemorials.map(({ id, title, colour }) => {
       // One that is a feast in some countries has only that feast's readings.
       const suggested = mass(id, 'optional', title);
-      return suggested.readings.length > 0 ? suggested : { ...mass(id, 'day', title), id };
+      const { readings } = suggested.readings.length > 0 ? suggested : mass(id, 'day', title);
+      return { ...suggested, colour, readings };
     }),
   ];
   // A solemnity of the Lord keeps its own evening when a saint's follows it.

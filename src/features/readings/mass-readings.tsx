@@ -1,32 +1,79 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import type { Mass } from '../../domain/liturgy/mass';
-import { useFinishPracticeMutation } from '../../state/habits';
 import { Button } from '../../ui/button';
-import { goBack } from '../../ui/go-back';
-import { Column } from '../../ui/layout';
-import { Section } from '../../ui/section';
+import { Column, Line } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { Passage } from '../../widgets/passage/passage';
+import { InColour } from '../../widgets/liturgy/in-colour';
+import { RadioRows } from '../../widgets/liturgy/radio-rows';
+import { OutsideCalendar } from '../../widgets/outside-calendar';
+import { SeasonLine } from '../../widgets/season-line';
+import { FinishReadings } from './finish-readings';
+import { ReadingSection } from './reading-section';
 
-export function MassReadings({ mass }: { mass: Mass }) {
-  const [finishPractice, { isLoading, isSuccess }] = useFinishPracticeMutation();
+export type Place = ComponentRef<typeof View>;
 
-  async function finish() {
-    const { error } = await finishPractice('scripture');
-    if (!error) goBack();
-  }
+interface Props {
+  masses: Mass[];
+  onSkipTo: (place: Place) => void;
+  /** Stands above the choice of Mass. */
+  children?: ReactNode;
+}
 
+export function MassReadings({ masses, onSkipTo, children }: Props) {
+  const [massId, chooseMass] = useState<string>();
+  const gospel = useRef<Place>(null);
+  const mass = masses.find(({ id }) => id === massId) ?? masses[0];
+  if (!mass) return <OutsideCalendar />;
   return (
-    <Column gap={20}>
-      {mass.readings.map(({ label, citations: [citation = ''] }, index) => (
-        <Section key={index} title={label}>
-          <Text variant="heading">{citation}</Text>
-          <Passage citation={citation} />
-        </Section>
-      ))}
-      <Text variant="rubric">
-        This is the Douay-Rheims. The translation read at Mass is a different one.
-      </Text>
-      <Button label="I have read these" disabled={isLoading || isSuccess} onPress={finish} />
-    </Column>
+    <InColour colour={mass.colour}>
+      <Line wrap gap={0} style={styles.byline}>
+        <View style={styles.season}>
+          <SeasonLine {...mass} />
+        </View>
+        <Button
+          kind="plain"
+          icon={ArrowDown}
+          label="To the Gospel"
+          style={styles.skip}
+          onPress={() => gospel.current && onSkipTo(gospel.current)}
+        />
+      </Line>
+      {children}
+      {masses.length > 1 && (
+        <RadioRows
+          label="Mass"
+          options={masses.map(({ id, title, occasion }) => ({
+            value: id,
+            label: title,
+            detail: occasion,
+          }))}
+          value={mass.id}
+          onChange={chooseMass}
+        />
+      )}
+      {masses.length === 1 && mass.season === 'triduum' && (
+        <Text variant="heading">{mass.title}</Text>
+      )}
+      <Column key={mass.id} gap={20}>
+        {mass.readings.map((reading, index) => (
+          <View key={index} ref={reading.kind === 'gospel' ? gospel : null} collapsable={false}>
+            <ReadingSection reading={reading} />
+          </View>
+        ))}
+        <Text variant="rubric">
+          This is the Douay-Rheims. The translation read at Mass is a different one.
+        </Text>
+        <FinishReadings />
+      </Column>
+    </InColour>
   );
 }
+
+const styles = StyleSheet.create({
+  byline: { marginVertical: -8 },
+  season: { flexGrow: 1, flexBasis: 200 },
+  skip: { gap: 4, paddingHorizontal: 0 },
+});

@@ -1,0 +1,1 @@
+export { TodaysReadings as default } from '../../features/readings/todays-readings';

@@ -1,0 +1,115 @@
+import { View } from 'react-native';
+
+import type { Day } from '../../domain/day';
+import { dayOfMonth, formatWeekdayDate } from '../../domain/day-format';
+import { describeRank } from '../../domain/liturgy/describe-day';
+import { COLOUR_NAMES, type LiturgicalDay } from '../../domain/liturgy/liturgical-day';
+import { isPrecept, observanceOf, OBSERVANCES } from '../../domain/liturgy/observance';
+import { useSetting } from '../../state/hooks';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { makeStyles, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { OBSERVANCE_ICONS } from '../../widgets/liturgy/observance-icons';
+import { COLOUR_LETTERS, RankMark, rankMarkOf, tileOf } from './marks';
+
+interface Props {
+  day: Day;
+  /** Absent while it loads, and outside the calendar's years. */
+  kept?: LiturgicalDay;
+  isToday: boolean;
+  chosen: boolean;
+  onPress: () => void;
+}
+
+export function DayTile({ day, kept, isToday, chosen, onPress }: Props) {
+  const theme = useTheme();
+  const styles = useStyles();
+  const { calendar } = useSetting('calendar');
+  const observance = kept ? observanceOf(kept, calendar) : null;
+  const mark = kept && rankMarkOf(kept);
+  const isSolemn = kept?.rank === 'solemnity' || kept?.rank === 'triduum';
+  const vestment = theme.colours.liturgical[kept?.colour ?? 'white'];
+  const ink = isSolemn ? theme.colours.onAccent : vestment;
+  const tone = isSolemn ? 'onAccent' : 'text';
+  const name = [
+    formatWeekdayDate(day),
+    kept && `${kept.title}. ${describeRank(kept)}. ${COLOUR_NAMES[kept.colour]}`,
+    observance && OBSERVANCES[observance].title,
+    isToday && 'Today',
+    chosen && 'Selected',
+  ];
+  return (
+    <Touchable
+      aria-label={name.filter(Boolean).join('. ')}
+      onPress={onPress}
+      style={[styles.target, chosen && styles.chosen]}
+    >
+      <View
+        style={[
+          styles.tile,
+          kept && tileOf(kept.colour, theme),
+          isSolemn && { backgroundColor: vestment },
+        ]}
+      >
+        <View style={styles.corners}>
+          <View style={[styles.date, isToday && styles.today]}>
+            <Text
+              variant="control"
+              tone={isToday ? 'onAccent' : tone}
+              style={styles.numeral}
+              maxFontSizeMultiplier={1.4}
+            >
+              {dayOfMonth(day)}
+            </Text>
+          </View>
+          {isPrecept(observance) && (
+            <Icon glyph={OBSERVANCE_ICONS[observance]} tone={tone} size={13} strokeWidth={2} />
+          )}
+        </View>
+        {kept && (
+          <View style={styles.corners}>
+            <Text
+              variant="small"
+              style={[styles.letter, { color: ink }]}
+              maxFontSizeMultiplier={1.4}
+            >
+              {COLOUR_LETTERS[kept.colour]}
+            </Text>
+            {mark && <RankMark mark={mark} ink={ink} />}
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colours, textScale }) => {
+  // Seven columns cannot reflow. The chosen day is spelt out below them at full size.
+  const scale = Math.min(textScale, 1.6);
+  return {
+    target: { flexGrow: 1, borderRadius: 11, borderWidth: 2, borderColor: 'transparent' },
+    chosen: { borderColor: colours.text },
+    tile: {
+      flexGrow: 1,
+      minHeight: 48,
+      justifyContent: 'space-between',
+      paddingVertical: 2,
+      paddingLeft: 1,
+      paddingRight: 3,
+      borderRadius: 9,
+      borderWidth: 1,
+      borderColor: colours.line,
+    },
+    corners: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+    },
+    date: { paddingHorizontal: 3, marginRight: -3, borderRadius: 7 },
+    today: { marginLeft: 1, marginRight: 0, backgroundColor: colours.text },
+    numeral: { fontSize: 14 * scale, lineHeight: 20 * scale },
+    letter: { paddingLeft: 3, fontSize: 11 * scale, lineHeight: 16 * scale },
+  };
+});

@@ -1,0 +1,7 @@
+import { Redirect } from 'expo-router';
+
+import { useToday } from '../../state/hooks';
+
+export function TodaysReadings() {
+  return <Redirect href={`/readings/${useToday()}`} />;
+}

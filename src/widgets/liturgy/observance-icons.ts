@@ -1,0 +1,16 @@
+import Church from 'lucide-react-native/icons/church';
+import Fish from 'lucide-react-native/icons/fish';
+import GlassWater from 'lucide-react-native/icons/glass-water';
+import Info from 'lucide-react-native/icons/info';
+
+import type { Observance } from '../../domain/liturgy/observance';
+import type { Glyph } from '../../ui/icon';
+
+export const OBSERVANCE_ICONS: Record<Observance, Glyph> = {
+  fast: GlassWater,
+  abstinence: Fish,
+  obligation: Church,
+  abstinenceLifted: Info,
+  obligationLifted: Info,
+  feastTransferred: Info,
+};
