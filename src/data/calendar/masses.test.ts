@@ -82,3 +82,12 @@ test.each([
 ])('on %s the Mass "%s" has its own season and colour', async (day, id, season, colour) => {
   expect(await read(day)).toContainEqual(expect.objectContaining({ id, season, colour }));
 });
+
+test.each([
+  ['2027-12-06', /^Suggested/],
+  ['2027-12-23', /not at Mass/],
+  ['2027-12-29', /not at Mass/],
+  ['2027-03-17', /not at Mass/],
+])('the saint’s readings of %s are marked %s', async (day, occasion) => {
+  expect((await read(day))[1].occasion).toMatch(occasion);
+});

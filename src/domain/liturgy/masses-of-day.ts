@@ -35,6 +35,9 @@ function weekdayCyclesOf(day: OrdoDay): Cycle[] {
   return sundayWasTransfiguration ? [day.weekdayCycle, '*'] : cyclesOf(day);
 }
 
+/** In Lent and from December 17 to 31 a saint is at most commemorated, in the collect. */
+const onlyCommemorates = ({ season, day }: OrdoDay) => season === 'lent' || day.slice(5) >= '12-17';
+
 function withOneReadingBeforeGospel({ first = [], second = [], ...others }: Slots): Slots {
   return { ...others, first: [...first, ...second] };
 }
@@ -84,7 +87,10 @@ export function massesOfDay(
       // One that is a feast in some countries has only that feast's readings.
       const suggested = mass(id, 'optional', title);
       const { readings } = suggested.readings.length > 0 ? suggested : mass(id, 'day', title);
-      return { ...suggested, colour, readings };
+      const occasion = onlyCommemorates(today)
+        ? 'For private reading, not at Mass'
+        : suggested.occasion;
+      return { ...suggested, occasion, colour, readings };
     }),
   ];
   // A solemnity of the Lord keeps its own evening when a saint's follows it.

@@ -26,7 +26,7 @@ function ReadingsRow({ day }: Pick<LiturgicalDay, 'day'>) {
     <Row
       icon={BookOpen}
       title="Readings"
-      detail={citations.join(' · ')}
+      detail={citations.join('\n')}
       onPress={() => router.navigate(`/readings/${day}`)}
     />
   );

@@ -30,8 +30,11 @@ export function DayTile({ day, kept, isToday, chosen, onPress }: Props) {
   const mark = kept && rankMarkOf(kept);
   const isSolemn = kept?.rank === 'solemnity' || kept?.rank === 'triduum';
   const vestment = theme.colours.liturgical[kept?.colour ?? 'white'];
-  const ink = isSolemn ? theme.colours.onAccent : vestment;
-  const tone = isSolemn ? 'onAccent' : 'text';
+  // The light theme's gold ink would fill a tile with brown.
+  const isGilded = kept?.colour === 'white' && !theme.dark;
+  const solemnGround = isGilded ? `${theme.colours.gilt}99` : vestment;
+  const tone = isSolemn && !isGilded ? 'onAccent' : 'text';
+  const ink = isSolemn ? theme.colours[tone] : vestment;
   const name = [
     formatWeekdayDate(day),
     kept && `${kept.title}. ${describeRank(kept)}. ${COLOUR_NAMES[kept.colour]}`,
@@ -49,7 +52,7 @@ export function DayTile({ day, kept, isToday, chosen, onPress }: Props) {
         style={[
           styles.tile,
           kept && tileOf(kept.colour, theme),
-          isSolemn && { backgroundColor: vestment },
+          isSolemn && { backgroundColor: solemnGround },
         ]}
       >
         <View style={styles.corners}>

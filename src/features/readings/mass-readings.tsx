@@ -74,6 +74,6 @@ export function MassReadings({ masses, onSkipTo, children }: Props) {
 
 const styles = StyleSheet.create({
   byline: { marginVertical: -8 },
-  season: { flexGrow: 1, flexBasis: 200 },
+  season: { flexGrow: 1, flexBasis: 200, paddingVertical: 4 },
   skip: { gap: 4, paddingHorizontal: 0 },
 });

@@ -11,7 +11,7 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { RadioRows } from './radio-rows';
 
-export const NO_NATIONAL_FEASTS = 'National feasts and holy days are not included';
+export const NO_NATIONAL_FEASTS = 'National feasts are not included';
 
 const CALENDAR_OPTIONS = [
   { value: 'us', label: CALENDAR_NAMES.us, detail: 'With its own saints and holy days' },
@@ -24,7 +24,7 @@ const EPIPHANY_OPTIONS = [
   {
     value: 'sundayIfSaturdayOrMonday',
     label: 'As in England and Wales',
-    detail: 'January 6, moved to Sunday from a Saturday or Monday',
+    detail: 'Moved off a Saturday or Monday',
   },
 ] as const;
 
@@ -70,7 +70,7 @@ export function CalendarFields() {
         </RowCard>
         <Text variant="caption">
           {choice.calendar === 'us'
-            ? 'The provinces of Boston, Hartford, New York, Omaha and Philadelphia keep the Ascension on Thursday.'
+            ? 'The provinces of Boston, Hartford, New York, Omaha and Philadelphia keep Ascension Thursday.'
             : 'Canada, Australia, New Zealand, the Philippines and Ireland move both. England and Wales move Corpus Christi.'}
         </Text>
       </Section>

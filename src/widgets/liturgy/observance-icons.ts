@@ -1,5 +1,5 @@
 import Church from 'lucide-react-native/icons/church';
-import Fish from 'lucide-react-native/icons/fish';
+import FishSymbol from 'lucide-react-native/icons/fish-symbol';
 import GlassWater from 'lucide-react-native/icons/glass-water';
 import Info from 'lucide-react-native/icons/info';
 
@@ -8,7 +8,7 @@ import type { Glyph } from '../../ui/icon';
 
 export const OBSERVANCE_ICONS: Record<Observance, Glyph> = {
   fast: GlassWater,
-  abstinence: Fish,
+  abstinence: FishSymbol,
   obligation: Church,
   abstinenceLifted: Info,
   obligationLifted: Info,

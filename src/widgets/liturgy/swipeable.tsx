@@ -1,5 +1,11 @@
-import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Animated, PanResponder, Platform, type ViewStyle } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  Animated,
+  Platform,
+  type GestureResponderEvent,
+  type ViewStyle,
+} from 'react-native';
 
 /** In points: where a touch stops being a tap, and where it counts as a swipe. */
 const SLOP = 12;
@@ -19,33 +25,33 @@ interface Props {
 
 /** Leans and fades under a sideways drag, and leaves an upright one to the page. */
 export function Swipeable({ onSwipe, children }: Props) {
-  // A responder made afresh in mid-drag would forget how far the finger had come.
-  const latest = useRef(onSwipe);
-  useLayoutEffect(() => {
-    latest.current = onSwipe;
-  });
-
   const [drag] = useState(() => new Animated.Value(0));
-  const [{ panHandlers }] = useState(() => {
-    async function settle() {
-      const duration = (await AccessibilityInfo.isReduceMotionEnabled()) ? 0 : 220;
-      Animated.timing(drag, { toValue: 0, duration, useNativeDriver: false }).start();
+  const start = useRef({ x: 0, y: 0 });
+  const across = ({ nativeEvent }: GestureResponderEvent) => nativeEvent.pageX - start.current.x;
+
+  function noteStart({ nativeEvent }: GestureResponderEvent) {
+    start.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
+    return false;
+  }
+
+  function isSideways(event: GestureResponderEvent) {
+    const down = event.nativeEvent.pageY - start.current.y;
+    return Math.abs(across(event)) > Math.max(SLOP, 2 * Math.abs(down));
+  }
+
+  async function settle() {
+    const duration = (await AccessibilityInfo.isReduceMotionEnabled()) ? 0 : 220;
+    Animated.timing(drag, { toValue: 0, duration, useNativeDriver: false }).start();
+  }
+
+  function release(event: GestureResponderEvent) {
+    const distance = across(event);
+    if (Math.abs(distance) >= SWIPE) {
+      onSwipe(-Math.sign(distance));
+      drag.setValue(-distance);
     }
-    return PanResponder.create({
-      onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
-        Math.abs(dx) > Math.max(SLOP, 2 * Math.abs(dy)),
-      onPanResponderMove: (_, { dx }) => drag.setValue(dx),
-      onPanResponderTerminationRequest: () => false,
-      onPanResponderTerminate: () => void settle(),
-      onPanResponderRelease(_, { dx }) {
-        if (Math.abs(dx) >= SWIPE) {
-          latest.current(-Math.sign(dx));
-          drag.setValue(-dx);
-        }
-        void settle();
-      },
-    });
-  });
+    void settle();
+  }
 
   const follow = (outputRange: number[]) =>
     drag.interpolate({ inputRange: [-FULL_DRAG, 0, FULL_DRAG], outputRange, extrapolate: 'clamp' });
@@ -54,7 +60,17 @@ export function Swipeable({ onSwipe, children }: Props) {
     transform: [{ translateX: follow([-60, 0, 60]) }],
   };
   return (
-    <Animated.View {...panHandlers} style={[BROWSER_STYLE, lean]}>
+    <Animated.View
+      onStartShouldSetResponderCapture={noteStart}
+      onMoveShouldSetResponderCapture={isSideways}
+      // True keeps Android's scroll view from taking the drag back.
+      onResponderGrant={() => true}
+      onResponderMove={(event) => drag.setValue(across(event))}
+      onResponderTerminationRequest={() => false}
+      onResponderTerminate={() => void settle()}
+      onResponderRelease={release}
+      style={[BROWSER_STYLE, lean]}
+    >
       {children}
     </Animated.View>
   );
