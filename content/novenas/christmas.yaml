@@ -35,8 +35,8 @@ days:
       The first of the great antiphons borrows this verse about a Wisdom that spans the universe and
       arranges everything with strength and sweetness. See how it is being done. An emperor wants a
       census, a carpenter shuts his workshop, and an old prophecy about Bethlehem is about to come
-      true with nobody’s freedom forced. Meanwhile Wisdom himself lies curled in the dark, beneath
-      his mother’s heart.
+      true through people going about their business. Meanwhile Wisdom himself lies curled in the
+      dark, beneath his mother’s heart.
     prayer: >-
       O Wisdom of the Most High, come and put my muddled life in order. Where my plans for this
       Christmas go astray, let me trust your gentler arrangement. Amen.

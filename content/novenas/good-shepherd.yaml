@@ -2,7 +2,6 @@ id: good-shepherd
 title: Novena to the Good Shepherd
 group: trinity
 needs: [feeling lost, guidance, a straying loved one, vocations, fear of death, comfort]
-feast: easter_time_4_sunday
 introduction: >-
   Long before Christians commonly pictured Jesus on the cross, they painted him in the catacombs as
   a young shepherd with a sheep across his shoulders. He had chosen the image himself, from the
@@ -107,7 +106,7 @@ days:
       Lord, call priests, deacons and religious from our families, and refresh those who are worn
       out in your service. If there is someone whom I should be tending, send me. Amen.
 
-  - theme: Out of his hand, never
+  - theme: Safe in his hand
     citation: John 10:27-30
     meditation: >-
       We worry a good deal about our hold on God, and what will become of it if memory goes or pain

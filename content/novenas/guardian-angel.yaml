@@ -112,10 +112,10 @@ days:
   - theme: Carried home
     citation: Luke 16:20-22
     meditation: >-
-      As far as anyone in the street could see, Lazarus died with only dogs for company. The rich
-      man had a funeral; none is mentioned for him. But Jesus tells us who came for the beggar, and
-      that the man whom no one would touch was carried. Those who grieve because they were not there
-      when someone died may rest on this verse. The room was not empty.
+      As far as anyone in the street could see, Lazarus died with only dogs for company. No mourner
+      is mentioned, and no grave. But Jesus tells us who came for the beggar, and that the man whom
+      no one would touch was carried. Those who grieve because they were not there when someone died
+      may rest on this verse. The room was not empty.
     prayer: >-
       My angel, be with me at the end, and with all who will die unattended tonight. Bring us to
       Christ, and let me praise him beside you for ever. Amen.

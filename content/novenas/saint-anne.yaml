@@ -60,8 +60,8 @@ days:
     meditation: >-
       The Church believes that Mary was free from original sin from the first moment of her life in
       her mother’s womb. The redemption of the world was dawning within Anne, and there is no reason
-      to think that she knew. She felt the sickness and the kicking, went through labour and was
-      handed a girl. Like every mother, she was carrying home a greater harvest than she could see.
+      to think that she knew. She felt the first kicks, went through labour and was handed a girl.
+      Like every mother, she was carrying home a greater harvest than she could see.
     prayer: >-
       Saint Anne, be near to women who are pregnant or in labour, and ask God to bring them safely
       through. Pray that every daughter may be welcomed as gladly as yours. Amen.
@@ -104,9 +104,9 @@ days:
     meditation: >-
       Paul traces Timothy’s faith back through his mother to his grandmother Lois, as one might
       trace the colour of his eyes. We do not know whether Anne lived to hold Jesus, but something
-      of her was in his face and his turns of speech. Many grandparents grieve that the young ones
-      are not brought to church. They can still love them, be seen to pray, and mention them to God
-      night and day.
+      of her must have been in his face and his turns of speech. Many grandparents grieve that the
+      young ones are not brought to church. They can still love them, be seen to pray, and mention
+      them to God night and day.
     prayer: >-
       Saint Anne, grandmother of Jesus, I name to you the young people of my family. Ask him to make
       himself known to each, and to show me when to speak and when to wait. Amen.
@@ -115,7 +115,7 @@ days:
     citation: Psalm 71:5-9
     meditation: >-
       The psalmist has trusted God since youth and is frightened of old age all the same. He says
-      so, and carries on singing. Christian art has always given Anne a lined face, and people have
+      so, and carries on singing. Christian art has usually given Anne a lined face, and people have
       loved her for it. In some pictures she sits behind Mary and the child with an arm round both,
       doing nothing at all. When strength has gone there remains this work of holding a family
       before God.

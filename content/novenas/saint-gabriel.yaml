@@ -68,7 +68,7 @@ days:
   - theme: Sent to Nazareth
     citation: Luke 1:26-28
     meditation: >-
-      His last errand was to the sanctuary in Jerusalem, amid gold and incense. This one is to a
+      His previous errand was to the sanctuary in Jerusalem, amid gold and incense. This one is to a
       village that the Old Testament never mentions, and a girl of no public importance. The
       archangel greets her with more honour than he showed to prophet or priest. He sees what the
       neighbours cannot, a soul filled with grace. We have been repeating his words ever since,

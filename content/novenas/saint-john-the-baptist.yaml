@@ -38,8 +38,8 @@ days:
       chosen means that the Lord is gracious, and nobody in the family has had it before. A person
       is more than the continuation of a household, with its trades, expectations and old mistakes.
     prayer: >-
-      Saint John, God had his own name and purpose for you. Pray that I may discover what he made me
-      for, and allow the young to be other than I expected. Amen.
+      Saint John, God had his own name and purpose for you. Ask him to show me what he made me for,
+      and to help me allow the young to be other than I expected. Amen.
 
   - theme: The desert
     citation: Matthew 3:1-4
@@ -57,9 +57,9 @@ days:
     meditation: >-
       After his thunder about the axe and the fire, the crowds brace themselves for some tremendous
       demand. He tells them to give away the spare coat. Tax collectors are to charge the right
-      amount, and soldiers are to stop bullying. Nobody is told to move to the desert. Repentance
-      turns out to be specific and close to home, and generally concerns the particular temptation
-      that goes with one’s own job.
+      amount, and soldiers are to stop bullying. Nobody is told to move to the desert. Repentance is
+      specific and close to home, and generally concerns the particular temptation that goes with
+      one’s own job.
     prayer: >-
       Saint John, I ask what the crowds asked. Pray that I may see the one plain thing that I must
       share, repay or stop, and do it before this novena ends. Amen.

@@ -45,9 +45,9 @@ days:
     citation: Luke 2:4-7
     meditation: >-
       A man who could have made a fine cradle had to see the baby laid in a trough. He had brought
-      his wife to his own ancestral town and could not find her a proper bed. Anyone who has felt
-      ashamed of what they could provide may stand beside him. He made the place as clean and warm
-      as he could, and it was there that God was content to be born.
+      his wife to his own ancestral town and could not find her a proper bed. Parents ashamed of how
+      little they can provide may stand beside him. He made the place as clean and warm as he could,
+      and it was there that God was content to be born.
     prayer: >-
       Saint Joseph, you know what it is to look for lodging. Pray for all who need a home or fear to
       lose one, and ask God to bless the best that I can manage. Amen.
@@ -113,9 +113,9 @@ days:
     meditation: >-
       Joseph leaves the Gospel without a farewell. Since he is absent from Cana and Calvary,
       Christians have long supposed that he died at Nazareth, with Jesus and Mary beside him. If so,
-      he saw no miracle and heard none of the preaching, and had to hand over his work unfinished.
-      He would have known this psalm. Perhaps it was from him that Jesus first learned the verse
-      with which he died.
+      he saw none of the miracles and heard none of the preaching, and had to hand over his work
+      unfinished. He would have known this psalm. Perhaps it was from him that Jesus first learned
+      the verse with which he died.
     prayer: >-
       Saint Joseph, comfort of the dying, be with those who are near their end. Pray that I may go
       in God’s grace, at peace with everyone, commending my spirit into his hands. Amen.

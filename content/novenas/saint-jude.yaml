@@ -26,8 +26,8 @@ days:
       in prayer before choosing, and Jude was as much the fruit of that night as Peter. To be
       overlooked or mistaken for someone else by the world is no guide to how one is known by God.
     prayer: >-
-      Saint Jude, I feel like a name at the bottom of a list. Pray that I may know myself chosen and
-      remembered by Jesus, who never confuses me with anyone else. Amen.
+      Saint Jude, I feel like a name at the bottom of a list. Obtain for me the assurance of being
+      chosen and remembered by Jesus, who never confuses me with anyone else. Amen.
 
   - theme: Sent to the hopeless
     citation: Matthew 10:2-8
@@ -95,8 +95,8 @@ days:
       Often the hopeless case is another person, someone who drinks or gambles or will not be
       helped. The letter tells us to pull such people from the fire if we can, and to be careful
       that we are not burned. But first it says to keep ourselves in the love of God, to pray and to
-      wait for mercy. We are allowed to stand on firm ground. They have a Saviour, and it is someone
-      other than us.
+      wait for mercy. We are allowed to stand on firm ground. They have a Saviour, who can reach
+      farther in than we can.
     prayer: >-
       Saint Jude, you know for whom I am afraid. Ask God to rescue them, to show me what help is
       really help, and to keep me in his love while I wait. Amen.
@@ -116,10 +116,10 @@ days:
     citation: Jude 1:24-25
     meditation: >-
       A short and troubled letter ends in praise, with none of its problems yet solved. The writer
-      simply turns from what he cannot do to the one who is able. Jude is usually pictured wearing
-      an image of Christ on his breast, so that whoever comes to him ends by looking at Jesus. Your
-      own matter may stand today just where it stood. It has been heard, and God’s last word for you
-      is exceeding joy.
+      turns from what he cannot do to the one who is able. Jude is usually pictured wearing an image
+      of Christ on his breast, so that whoever comes to him ends by looking at Jesus. Your own
+      matter may stand today just where it stood. It has been heard, and God’s last word for you is
+      exceeding joy.
     prayer: >-
       Saint Jude, thank you for keeping me company. Before I know the outcome, I give glory to God
       with you. Go on praying for me until I stand joyful in his presence. Amen.

@@ -47,8 +47,8 @@ days:
     meditation: >-
       She had always been able to do something for him, and now there is nothing to be done. She
       cannot so much as give him water. Most of the men have fled, and it would be easier to go too.
-      She stays where he could see her if he raised his head, for as long as it takes. Anyone who
-      has sat by a deathbed knows how much labour there is in that.
+      She stays where he could see her if he raised his head, for as long as it takes. Those who
+      have sat by a deathbed know how much labour there is in that.
     prayer: >-
       Saint Mary Magdalene, stand with those who must watch someone they love suffer. Ask God to
       give me strength to remain when I can no longer be of use. Amen.
@@ -69,8 +69,8 @@ days:
     citation: Luke 23:55-56
     meditation: >-
       She gets the spices ready, since it helps to have something to do, and then the Sabbath comes
-      and even that must stop. We call it Holy Saturday and know what follows. For her it was simply
-      the first whole day without him. She kept the commandment of a God who had let this happen.
+      and even that must stop. We call it Holy Saturday and know what follows. For her it was the
+      first whole day without him. She kept the commandment of a God who had let this happen.
       Meanwhile, beyond anything that she could perceive, Christ was among the dead, opening their
       prison.
     prayer: >-
@@ -86,8 +86,8 @@ days:
       and even that sets the morning in motion. The good news was true for some time before she felt
       any better.
     prayer: >-
-      Saint Mary Magdalene, I have come to expect the worst of every change. Pray that I may keep
-      going to Christ in the dark, and be open to a mercy I have misread. Amen.
+      Saint Mary Magdalene, I have come to expect the worst of every change. Keep me company as I go
+      to Christ in the dark, and ask him to make me open to a mercy I have misread. Amen.
 
   - theme: Why are you weeping?
     citation: John 20:11-13

@@ -35,7 +35,8 @@ days:
       Christ could have finished the work himself, but he leaves Saul blind for three days until an
       ordinary disciple comes round. Ananias has every reason to be afraid, for his own name may be
       on the list. He walks in, lays his hands on the persecutor and calls him brother. The first
-      face that the great apostle saw as a believer belonged to a man he had come to arrest.
+      face that the great apostle saw as a believer belonged to one of the people he had come to
+      arrest.
     prayer: >-
       Saint Paul, you had to be led by the hand and welcomed by a stranger. Pray for those entering
       the Church, and ask that I may believe it when someone has changed. Amen.
@@ -43,10 +44,10 @@ days:
   - theme: Living with the past
     citation: 1 Timothy 1:12-16
     meditation: >-
-      Paul never forgot what he had done. There were families in Jerusalem who could not forget it
-      either, and he had to worship beside them. He neither hides the record nor broods on it. He
-      has found a use for it, as proof of how patient Christ can be, to be shown to anyone who
-      thinks their own case too bad. The passage about his worst years begins with thanks.
+      Paul never forgot what he had done. There must have been families in Jerusalem who could not
+      forget it either. He neither hides the record nor broods on it. He has found a use for it, as
+      proof of how patient Christ can be, to be shown to anyone who thinks their own case too bad.
+      The passage about his worst years begins with thanks.
     prayer: >-
       Saint Paul, there are things that I cannot undo. Ask the Lord to comfort those I harmed, and
       to turn my remorse into gratitude and gentleness with other sinners. Amen.

@@ -33,10 +33,10 @@ days:
   - theme: Beginning to sink
     citation: Matthew 14:28-31
     meditation: >-
-      Eleven men stayed dry that night, and only Peter knows what it is to walk on water. He manages
-      well until he notices the wind, which had been blowing all along. Then he has time for a
-      prayer of three words. The hand comes at once, and the question about his little faith is put
-      to him afterwards, when he is already being held.
+      The rest stay in the boat, and of the Twelve only Peter learns what it is to walk on water. He
+      manages well until he notices the wind, which had been blowing all along. Then he has time for
+      a prayer of three words. The hand comes at once, and the question about his little faith is
+      put to him afterwards, when he is already being held.
     prayer: >-
       Saint Peter, I am out of my depth and have started looking at the waves. Cry out with me to
       the Lord who caught you, and ask him to take hold of me. Amen.
@@ -85,8 +85,8 @@ days:
       it. He wanted the Church to know what its chief apostle had done, and that it had not been the
       end.
     prayer: >-
-      Saint Peter, you know how it feels to hear yourself say the unforgivable. Pray that my
-      failures may bring me to honest tears, and that I may never despair of pardon. Amen.
+      Saint Peter, you know how it feels to do what you swore you never would. Pray that my failures
+      may bring me to honest tears, and that I may never despair of pardon. Amen.
 
   - theme: Do you love me?
     citation: John 21:15-17

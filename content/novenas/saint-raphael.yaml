@@ -35,8 +35,8 @@ days:
     meditation: >-
       Tobiah has a long journey to make and no idea of the way. He steps outside to look for a
       guide, and there stands a young man dressed for walking, who happens to know every road in
-      Media. They go on to discuss wages. It never crosses his mind that this is anything but good
-      luck. Heaven’s help often looks like a competent person who is available.
+      Media. The stranger is duly offered wages. It never crosses the boy’s mind that this is
+      anything but good luck. Heaven’s help often looks like a competent person who is available.
     prayer: >-
       Saint Raphael, I do not know the way through what lies ahead. Ask God to send me a trustworthy
       guide, and watch over all who are setting out from home today. Amen.
@@ -58,8 +58,8 @@ days:
       On the first night out, with the dog looking on, a great fish lunges at the boy as he washes
       his feet. He screams for his companion. Raphael could deal with it in an instant, but tells
       him to take hold of it himself, and then to keep certain parts for medicine. Tobiah carries
-      them for weeks. The thing that terrified him contains the remedy for both the people he will
-      love most.
+      them the rest of the way. The thing that terrified him contains the remedy for both the people
+      he will love most.
     prayer: >-
       Saint Raphael, stand by while I take hold of what frightens me. Pray that God may draw from
       this trial something that will one day be medicine for another. Amen.
@@ -67,10 +67,10 @@ days:
   - theme: Tobiah and Sarah
     citation: Tobit 8:4-8
     meditation: >-
-      Sarah has been widowed seven times and has come to think of herself as a curse. Raphael has
-      spoken well of her along the road, and has told Tobiah to begin the marriage with prayer. So
-      the two get up and pray, while her father, expecting the worst, is thinking about a grave. Her
-      own request is a modest one, that they may grow old together. Morning finds them both asleep.
+      Sarah has been widowed seven times and has been blamed for every death. Raphael has spoken
+      well of her along the road, and has told Tobiah to begin the marriage with prayer. So the two
+      get up and pray, while her father, expecting the worst, is thinking about a grave. Her own
+      request is a modest one, that they may grow old together. Morning finds them both asleep.
     prayer: >-
       Saint Raphael, pray for those who hope to marry and those afraid to hope again. Ask God to
       lead them wisely, and to teach husbands and wives to pray side by side. Amen.
