@@ -28,10 +28,10 @@ export function SaintsOfDay({ day }: { day: Day }) {
           <Line>
             <Column fill gap={2}>
               <Text variant="heading">{saint.name}</Text>
-              <Text variant="caption">
-                {describeSaint(saint)}
-                {saint.patronage[0] && ` · Patron of ${saint.patronage[0]}`}
-              </Text>
+              <Text variant="caption">{describeSaint(saint)}</Text>
+              {saint.patronage.length > 0 && (
+                <Text variant="caption">Patron of {saint.patronage[0]}</Text>
+              )}
             </Column>
             <Icon glyph={ChevronRight} tone="quiet" size={18} />
           </Line>

@@ -1,4 +1,5 @@
 import { daysBetween, type Day } from '../day';
+import type { IndexEntry } from './sections';
 
 export const TOPIC_NAMES = {
   doctrine: 'Doctrine',
@@ -19,20 +20,13 @@ export const TOPIC_NAMES = {
 
 export type DictionaryTopic = keyof typeof TOPIC_NAMES;
 
-export interface TermSummary {
-  id: string;
-  term: string;
-  /** At least a line's worth of the definition. */
-  opening: string;
-}
-
 export interface Term {
   id: string;
   term: string;
   topic: DictionaryTopic;
   aliases: string[];
   definition: string;
-  seeAlso: TermSummary[];
+  seeAlso: IndexEntry[];
 }
 
 /** A prime larger than any dictionary, so that every term has its day before one comes again. */

@@ -1,0 +1,95 @@
+import type { Page } from '@playwright/test';
+
+import { expect, openApp, skipOnboarding, skipWithoutTexts, test } from './support/app';
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+const press = (page: Page, name: string | RegExp) => button(page, name).first().click();
+const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
+const answers = (page: Page) => page.getByRole('group', { name: 'Answers' });
+
+async function openLibrary(page: Page, shelf: RegExp) {
+  await openApp(page, { at: '2027-01-28T09:00:00-05:00' });
+  await skipOnboarding(page);
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await expect(heading(page, 'Library')).toBeVisible();
+  await press(page, shelf);
+}
+
+test('the saint of the day leads to a life, and its prayer is recorded', async ({ page }) => {
+  await openLibrary(page, /Thomas Aquinas/);
+  await expect(heading(page, 'Thomas Aquinas')).toBeVisible();
+  await press(page, 'Pray');
+  await press(page, 'I have prayed this');
+  await expect(page.getByText('Your prayer is recorded.')).toBeVisible();
+});
+
+test('saints are found by a need, and browsed by month', async ({ page }) => {
+  await openLibrary(page, /^Saints Lives/);
+  await page.getByRole('radio', { name: 'By feast day' }).click();
+  await press(page, 'Months');
+  await press(page, 'October');
+  await expect(heading(page, 'October')).toBeInViewport();
+  await expect(button(page, /^Thérèse of Lisieux/)).toBeInViewport();
+  await page.getByRole('searchbox').pressSequentially('lost things');
+  await expect(button(page, /^Anthony of Padua Patron of lost things/)).toBeInViewport();
+  await page.getByRole('searchbox').fill('zzzz');
+  await expect(page.getByText('Nothing found')).toBeVisible();
+});
+
+test('the dictionary has an index for thumbs, a search and links', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openLibrary(page, /^Dictionary/);
+  await press(page, 'A–Z index');
+  const target = await button(page, 'T').boundingBox();
+  expect(Math.min(target!.width, target!.height)).toBeGreaterThanOrEqual(44);
+  await press(page, 'T');
+  await expect(heading(page, 'T')).toBeInViewport();
+  await page.getByRole('searchbox').pressSequentially('alb');
+  await press(page, /^Alb /);
+  await press(page, /^Cincture /);
+  await expect(heading(page, 'Cincture')).toBeVisible();
+  await press(page, 'Look up another word');
+  await expect(page.getByRole('searchbox')).toHaveValue('alb');
+});
+
+test('a quiz outlasts the reader and a reload, and saves one score', async ({ page }) => {
+  skipWithoutTexts();
+  await openLibrary(page, /^Trivia/);
+  await press(page, 'Begin a quiz');
+  let score = 0;
+  for (let number = 1; number <= 10; number++) {
+    await expect(page.getByText(`Question ${number} of 10`)).toBeVisible();
+    await answers(page).getByRole('button').first().click();
+    if (number === 2) {
+      await press(page, 'Open in the Bible');
+      await expect(page).toHaveURL(/\/bible\/.+verse=/);
+      await expect(answers(page)).toBeHidden();
+      await press(page, 'Back');
+    }
+    await expect(answers(page).getByText('The right answer')).toBeVisible();
+    score += 1 - (await answers(page).getByText('Your answer').count());
+    if (number === 3) {
+      await expect(page).toHaveURL(/answers=000/);
+      await page.reload();
+    }
+    if (number < 10) await press(page, 'Next question');
+  }
+  await button(page, 'See your score').click({ clickCount: 10, delay: 30 });
+  await expect(heading(page, `${score} of 10 right`)).toBeVisible();
+  await press(page, 'Back to Trivia');
+  await expect(page.getByText(`${score} of 10`, { exact: true })).toHaveCount(1);
+});
+
+test('an address that names nothing says so', async ({ page }) => {
+  await openApp(page);
+  await skipOnboarding(page);
+  for (const [path, what] of Object.entries({
+    saints: 'saint',
+    dictionary: 'term',
+    trivia: 'quiz',
+  })) {
+    await page.goto(`/${path}/nothing-at-all`);
+    await expect(heading(page, `No such ${what}`)).toBeVisible();
+  }
+});

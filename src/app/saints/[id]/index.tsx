@@ -1,0 +1,1 @@
+export { SaintScreen as default } from '../../../features/saints/saint-screen';

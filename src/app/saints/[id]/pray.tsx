@@ -1,0 +1,1 @@
+export { SaintPrayerScreen as default } from '../../../features/saints/saint-prayer-screen';

@@ -1,0 +1,1 @@
+export { SaintsScreen as default } from '../../features/saints/saints-screen';

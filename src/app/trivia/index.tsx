@@ -1,0 +1,1 @@
+export { TriviaScreen as default } from '../../features/trivia/trivia-screen';
