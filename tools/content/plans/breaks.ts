@@ -1,0 +1,22 @@
+/** Verses at which a day may begin within the longest chapters, each at a turn in the matter. */
+export const BREAKS = [
+  'Genesis 24:28; 27:30; 31:22; 41:37',
+  'Exodus 12:29',
+  'Leviticus 13:29; 14:33; 25:23',
+  'Numbers 7:48',
+  'Deuteronomy 4:25; 28:15, 47',
+  'Judges 9:22',
+  '1 Samuel 14:24; 17:32; 25:23',
+  '1 Kings 1:28; 2:26; 7:23; 8:22, 54; 20:23; 22:29',
+  '2 Chronicles 6:22',
+  '1 Maccabees 1:41; 5:37; 6:28; 9:23; 10:48; 11:38',
+  'Psalm 78:40; 89:20; 119:17, 33, 49, 65, 81, 97, 113, 129, 145, 161',
+  'Jeremiah 32:26; 50:21; 51:34',
+  'Ezekiel 16:35; 20:27; 40:28',
+  'Daniel 2:24; 3:24, 52; 11:21',
+  'Matthew 13:31; 26:36; 27:32',
+  'Mark 6:30; 14:32',
+  'Luke 1:39; 8:26; 9:37; 11:29; 12:35; 22:39',
+  'John 6:22; 8:31',
+  'Acts 7:30',
+];
