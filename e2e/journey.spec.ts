@@ -1,0 +1,42 @@
+import { expect, openApp, skipOnboarding, skipWithoutTexts, test } from './support/app';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+test.beforeEach(async ({ page }) => {
+  await openApp(page);
+  await skipOnboarding(page);
+});
+
+test('an episode is free to read, finish and unmark, apart from the Atlas', async ({ page }) => {
+  skipWithoutTexts();
+  await page.goto('/journey');
+  await button(page, 'Begin: Creation').click();
+  await expect(page.getByText('In the beginning God created heaven')).toBeVisible();
+  await button(page, 'Finish this episode').click();
+  await expect(button(page, 'Continue: The Fall')).toBeVisible();
+
+  await page.goto('/bible/genesis/1');
+  await expect(button(page, 'Mark read')).toBeVisible();
+  await page.goto('/bible/genesis/3');
+  await button(page, 'Mark read').click();
+  await expect(button(page, 'Read today')).toBeVisible();
+
+  await page.goto('/journey');
+  await expect(button(page, 'Episode 2: The Fall, next')).toBeVisible();
+  await button(page, 'Episode 1: Creation, read').click();
+  await button(page, 'Unmark this episode').click();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Begin: Creation')).toBeVisible();
+});
+
+test('the path keeps its place while an episode is read', async ({ page }) => {
+  await page.goto('/journey');
+  await button(page, /Pentecost, unread/).click();
+  await button(page, 'Finish this episode').click();
+  await expect(button(page, /Pentecost, read/)).toBeInViewport();
+});
+
+test('a mistyped address is answered', async ({ page }) => {
+  await page.goto('/journey/nowhere');
+  await expect(page.getByText('No such episode')).toBeVisible();
+});

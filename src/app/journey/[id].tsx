@@ -1,0 +1,1 @@
+export { EpisodeScreen as default } from '../../features/journey/episode-screen';
