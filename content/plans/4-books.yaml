@@ -13,7 +13,7 @@
         - Psalms
 
 - id: deuterocanon
-  title: The Deuterocanonical Books
+  title: The Deuterocanon
   group: books
   summary: The seven books that many Bibles leave out
   introduction: >-

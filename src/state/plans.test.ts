@@ -94,3 +94,9 @@ test('a day that the plan lacks is refused', async () => {
   await expect(finish('first-week', [8])).rejects.toMatchObject({ refused: true });
   expect(column('id FROM planRun')).toEqual([]);
 });
+
+test('the Bible in a year fills the whole Atlas', async () => {
+  const { finish, column } = await start();
+  await finish('bible-in-a-year', upTo(365));
+  expect(column('count(*) FROM chapterRead')).toEqual([1334]);
+}, 120_000);
