@@ -15,6 +15,7 @@ import { InColour } from '../../widgets/liturgy/in-colour';
 import { Loaded } from '../../widgets/loaded';
 import { MonthGrid } from '../../widgets/month-grid';
 import { OutsideCalendar } from '../../widgets/outside-calendar';
+import { SaintsOfDay } from '../../widgets/saints-of-day';
 import { ComingFeasts } from './coming-feasts';
 import { DayCard } from './day-card';
 import { DayTile } from './day-tile';
@@ -88,6 +89,7 @@ export function CalendarScreen() {
         {kept ? (
           <InColour colour={kept.colour}>
             <DayCard kept={kept} />
+            <SaintsOfDay day={day} />
           </InColour>
         ) : (
           <Loaded query={days}>{() => <OutsideCalendar />}</Loaded>
