@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentProps, ComponentType } from 'react';
 import { Provider } from 'react-redux';
 
+import { AppLock } from './shell/app-lock';
 import { Shell } from './shell/shell';
 import { followClock, openSession } from './state/boot';
 import type { Services } from './state/services';
@@ -17,13 +18,16 @@ export function start(routes: Routes, services: Services, Overlay?: ComponentTyp
   const store = createStore(services);
   store.dispatch(followClock());
   void store.dispatch(openSession());
+  const { phone } = services;
+  if (phone) {
+    void import('./state/reminders-sync').then((sync) => sync.followReminders(store, phone));
+  }
 
   registerRootComponent(function App() {
+    const screens = <ExpoRoot context={routes} />;
     return (
       <Provider store={store}>
-        <Shell>
-          <ExpoRoot context={routes} />
-        </Shell>
+        <Shell>{phone ? <AppLock phone={phone}>{screens}</AppLock> : screens}</Shell>
         {Overlay && <Overlay />}
       </Provider>
     );

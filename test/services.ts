@@ -11,6 +11,7 @@ export const testServices = (sqlite: DatabaseSync, clock: Clock): Services => ({
   clock,
   files: fakeFiles(),
   voice: { findSpeaker: async () => null },
+  phone: null,
   region: 'US',
   createEntitlementService: localEntitlementService,
   databases: {

@@ -1,14 +1,22 @@
 import { useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
+import type { FakePhone } from '../../test/fake-phone';
 import type { MovableClock } from '../movable-clock';
 import type { StagedPurchases } from '../staged-purchases';
 import { ClockSection } from './clock-section';
 import { HistorySection } from './history-section';
 import { colours } from './parts';
+import { PhoneSection } from './phone-section';
 import { PurchaseSection } from './purchase-section';
 
-export function Panel({ clock, purchases }: { clock: MovableClock; purchases: StagedPurchases }) {
+interface Props {
+  clock: MovableClock;
+  purchases: StagedPurchases;
+  phone: FakePhone | null;
+}
+
+export function Panel({ clock, purchases, phone }: Props) {
   const [open, setOpen] = useState(false);
   return (
     <View style={styles.dock}>
@@ -17,6 +25,7 @@ export function Panel({ clock, purchases }: { clock: MovableClock; purchases: St
           <ClockSection clock={clock} />
           <HistorySection />
           <PurchaseSection purchases={purchases} />
+          {phone && <PhoneSection phone={phone} />}
         </ScrollView>
       )}
       <Pressable

@@ -1,9 +1,11 @@
 import { DefaultTheme, Redirect, Stack, ThemeProvider } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 
-import { useSetting } from '../state/hooks';
+import { useServices, useSetting } from '../state/hooks';
 import { useTheme } from '../ui/theme';
+import { ReminderTaps } from '../widgets/reminder-taps';
 import { Notice } from './notice';
+import { PrivateScreens } from './private-screens';
 
 function OnboardingGate({ route, children }: { route: string; children: ReactNode }) {
   const onboarded = useSetting('onboarded');
@@ -12,6 +14,7 @@ function OnboardingGate({ route, children }: { route: string; children: ReactNod
 }
 
 export function RootLayout() {
+  const { phone } = useServices();
   const { dark, colours } = useTheme();
   const navigationTheme = useMemo(
     () => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colours.page } }),
@@ -26,6 +29,8 @@ export function RootLayout() {
         )}
       />
       <Notice />
+      {phone && <PrivateScreens appSwitcher={phone.appSwitcher} />}
+      {phone && <ReminderTaps reminders={phone.reminders} />}
     </ThemeProvider>
   );
 }

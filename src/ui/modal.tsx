@@ -1,0 +1,13 @@
+import { createContext, use, useState } from 'react';
+import { Modal as NativeModal, type ModalProps } from 'react-native';
+
+/** True while the app lock covers the screen. */
+export const CoveredContext = createContext(false);
+
+/** The newest modal is drawn on top, so one that opens under the app lock waits for it to lift. */
+export function Modal(props: Omit<ModalProps, 'visible'>) {
+  const covered = use(CoveredContext);
+  const [visible, setVisible] = useState(!covered);
+  if (!visible && !covered) setVisible(true);
+  return <NativeModal {...props} visible={visible} />;
+}
