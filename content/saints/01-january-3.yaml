@@ -321,9 +321,9 @@
 
     Then she fell ill, and the friar who came to hear her confession spoke bluntly about what he
     saw. She begged the community’s pardon, gave up her comforts and began a life of severe penance.
-    With others she showed good sense, and she became a wise guide of novices. Without leaving the
-    enclosure she organised two lay confraternities, which nursed the sick, sheltered the aged and
-    collected alms for prisoners and for people too ashamed to beg. She was canonised in 1807.
+    With others she showed good sense, and she became a wise guide of novices. She also organised
+    two lay confraternities, which nursed the sick, sheltered the aged and collected alms for
+    prisoners and for people too ashamed to beg. She was canonised in 1807.
   prayer: >-
     Merciful God, Hyacintha entered your house in a sulk, and you waited years for her heart. Be as
     patient with us. Heal our old disappointments, and help us to choose at last the life in which

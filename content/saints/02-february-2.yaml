@@ -320,7 +320,7 @@
     Order. When his reputation began to draw visitors he moved away, to Rome and finally to Noto in
     Sicily, where he served the sick and then lived in a cave in the hills. People came to him for
     bread in time of famine, and many cures were credited to his prayers. He is said to have died on
-    his knees.
+    his knees. He was never formally canonised, and is called a saint by long custom.
   prayer: >-
     Saint Conrad, you spoke up before another man could die for your fault. Get us the courage to
     say that we are to blame, and to repair the harm we have done, whatever it costs. Amen.

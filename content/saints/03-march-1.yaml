@@ -270,9 +270,9 @@
     without blankets. Don Bosco forbade it, and told him to be cheerful, do his lessons and join in
     the games. He learned this well enough to teach it to newcomers. He once stopped two boys from
     fighting a duel with stones by standing between them with a crucifix, and he formed a group of
-    friends who quietly looked after the lonely and the difficult pupils. Most of them became the
-    first Salesians. His lungs failed, and he died at home at fourteen. He was canonised in 1954,
-    and the Salesians keep his feast on May 6.
+    friends who quietly looked after the lonely and the difficult pupils. Several of them were among
+    the first Salesians. His lungs failed, and he died at home at fourteen. He was canonised in
+    1954, and the Salesians keep his feast on May 6.
   prayer: >-
     Saint Dominic Savio, you learned to be holy in the classroom and the playground. Pray for
     schoolchildren, that they may choose good friends, notice the one who is left out, and have the

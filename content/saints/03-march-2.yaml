@@ -174,8 +174,7 @@
   bio: >-
     Too poor to study for the priesthood, this Moravian butcher’s son worked as a baker and lived
     for a time as a hermit, until some ladies whom he had helped in the rain outside Vienna’s
-    cathedral offered to pay his fees. He joined the Redemptorists in Rome and was ordained at
-    thirty-four.
+    cathedral offered to pay his fees. He joined the Redemptorists in Rome and was ordained in 1785.
 
 
     For twenty years he served Saint Benno’s church in Warsaw, where he kept up a perpetual mission,

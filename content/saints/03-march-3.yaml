@@ -286,11 +286,12 @@
   aliases: [Ludolph]
   bio: >-
     Ludolf was a Premonstratensian canon of the cathedral of Ratzeburg, near the Baltic coast, and
-    was elected its bishop in 1236. He went on living by the rule of his order, and founded a
+    was elected its bishop in 1236. He went on living by the rule of his order, and endowed a new
     convent of nuns at Rehna. When Duke Albert of Saxony tried to take over the property and rights
-    of the cathedral, Ludolf refused to give way. He was imprisoned, harshly treated and driven from
-    his see. The lord of Mecklenburg gave him refuge at Wismar, where he died of what he had
-    suffered. He is honoured as a martyr for the freedom of the Church.
+    of the cathedral, Ludolf refused to give way. He had to flee his see, and the lord of
+    Mecklenburg gave him refuge at Wismar, where he died. His legend adds that the duke’s men had
+    imprisoned and tortured him, and that he never recovered. He is honoured as a martyr for the
+    freedom of the Church.
   prayer: >-
     Saint Ludolf, you lost your health and your home sooner than hand over the church in your care.
     Pray for bishops who are in prison or exile, and for those who dare to take them in. Amen.

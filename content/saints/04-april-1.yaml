@@ -309,7 +309,7 @@
   title: Saint
   feast: 04-09
   role: Wife, Mother and Religious
-  years: c. 612–c. 688
+  years: died c. 688
   place: Belgium
   patronage: [Mons]
   aliases: [Waudru, Waltrude, Waldetrude]

@@ -76,9 +76,9 @@
     In 1816 he and a few companions opened a free school beside a church dedicated to the stigmata
     of Saint Francis. From it they took the name Stigmatines. They were to be missionaries at the
     service of bishops, and to accept no honours or reward. From his middle thirties he was seldom
-    well. He underwent nearly three hundred operations on his right leg, without anaesthetic, and
-    went on counselling from his bed, teaching his visitors to leave themselves in the hands of God.
-    He was canonised in 1989.
+    well. He underwent some three hundred operations on his right leg, without anaesthetic, and went
+    on counselling from his bed, teaching his visitors to leave themselves in the hands of God. He
+    was canonised in 1989.
   prayer: >-
     Saint Gaspar, you faced the surgeon again and again, and still had attention to spare for your
     visitors. Pray for those whose treatment seems to have no end, that they may rest in the wounded
@@ -367,13 +367,12 @@
   place: Ireland
   aliases: [Diarmaid Ó hUrthuile, Dermot Hurley, Irish Martyrs]
   bio: >-
-    Dermot O’Hurley, born near Emly in Tipperary, spent most of his life abroad as a scholar and
-    professor of law at Louvain and Reims. He was still a layman, living in Rome, when Gregory XIII
-    chose him in 1581 to be Archbishop of Cashel. He knew what the appointment meant under Elizabeth
-    I.
+    Dermot O’Hurley, a native of Munster, spent most of his life abroad as a scholar and professor
+    of law at Louvain and Reims. He was still a layman, living in Rome, when Gregory XIII chose him
+    in 1581 to be Archbishop of Cashel. He knew what the appointment meant under Elizabeth I.
 
 
-    He landed secretly near Dublin in 1583 and was sheltered by the Baron of Slane. When the
+    He landed secretly north of Dublin in 1583 and was sheltered by the Baron of Slane. When the
     government learned of it and threatened his host, he gave himself up to spare him. In Dublin
     Castle he was questioned about plots of which he knew nothing, and his legs were roasted in
     boots filled with oil. He was offered advancement if he would accept the queen’s supremacy in

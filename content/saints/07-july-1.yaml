@@ -300,19 +300,19 @@
   aliases: [Chinese Martyrs, Martyrs of China, Martyr Saints of China]
   celebrations: [augustine_zhao_rong_priest_and_companions_martyrs]
   bio: >-
-    Zhao Rong was a guard in the province of Sichuan whose duties put him in charge of Christian
-    prisoners. The patience and the teaching of a captive French missionary so moved him that he
-    asked for baptism, and took the name Augustine. He was later ordained, and worked for many years
-    among scattered and hunted congregations. Arrested when he was nearly seventy, he was savagely
-    beaten, and died in prison in 1815, the first Chinese priest to be martyred.
+    Zhao Rong was a guard in south-west China whose duties put him in charge of Christian prisoners.
+    The patience and the teaching of a captive French missionary so moved him that he asked for
+    baptism, and took the name Augustine. He was later ordained, and worked for many years among
+    scattered and hunted congregations. Arrested when he was nearly seventy, he was savagely beaten,
+    and died in prison in 1815, the first Chinese priest to be martyred.
 
 
     He heads a company of one hundred and twenty, canonised together in 2000. Eighty-seven were
-    Chinese: catechists, farmers, cooks, seminarians, mothers and children, from nine years old to
-    seventy-nine. Thirty-three were missionaries from Europe. Most died in the Boxer rising of 1900.
-    Among them were Anna Wang, aged fourteen, who would not follow her stepmother in renouncing the
-    faith, and Mark Ji Tianxiang, a doctor who had been kept from the sacraments for thirty years by
-    his addiction to opium and had never stopped coming to church.
+    Chinese: catechists, farmers, cooks, seminarians, mothers and children, the youngest only nine.
+    Thirty-three were missionaries from Europe. Most died in the Boxer rising of 1900. Among them
+    were Anna Wang, aged fourteen, who would not follow her stepmother in renouncing the faith, and
+    Mark Ji Tianxiang, a doctor who had been kept from the sacraments for thirty years by his
+    addiction to opium and had never stopped coming to church.
   prayer: >-
     Saint Augustine Zhao Rong, you learned freedom from a prisoner in your charge. With all the
     martyrs of China, pray for that great people, and for its Catholics, that they may be united and
@@ -327,10 +327,10 @@
   place: Italy
   aliases: [Orsola Giuliani, Ursula Giuliani]
   bio: >-
-    Orsola Giuliani was a lively and rather imperious child from Mercatello in the Marches. At
-    seventeen she overcame her father’s objections and entered the Capuchin Poor Clares at Città di
-    Castello, taking the name Veronica. She lived there for fifty years, absorbed in the Passion of
-    Christ and in prayer for sinners.
+    Orsola Giuliani was a lively and rather imperious child from Mercatello in the Marches. In 1677
+    she overcame her father’s objections and entered the Capuchin Poor Clares at Città di Castello,
+    taking the name Veronica. She lived there for fifty years, absorbed in the Passion of Christ and
+    in prayer for sinners.
 
 
     On Good Friday 1697 she received the stigmata. The Church authorities tested her severely. Her

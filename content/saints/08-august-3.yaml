@@ -36,10 +36,10 @@
   place: Italy
   aliases: [Filippo Benizi, Philip Benitius]
   bio: >-
-    Philip Benizi, a Florentine, studied medicine at Paris and Padua. At twenty-one he joined the
-    newly founded Servants of Mary as a lay brother, saying nothing of his education, and worked in
-    the garden at Monte Senario. His learning came out by chance in a conversation with two
-    Dominicans on the road, and he was told to prepare for ordination.
+    Philip Benizi, a Florentine, is said to have studied medicine at Paris and Padua. At twenty-one
+    he joined the newly founded Servants of Mary as a lay brother, saying nothing of his education,
+    and worked in the garden at Monte Senario. His learning came out by chance in a conversation
+    with two Dominicans on the road, and he was told to prepare for ordination.
 
 
     In 1267 he was elected prior general. When a Church council ruled against new orders of friars,
@@ -386,10 +386,10 @@
   patronage: [expectant mothers, childbirth, midwives, newborn babies, the falsely accused]
   aliases: [Ramón Nonato, Raymund Nonnatus]
   bio: >-
-    Raymond was called Nonnatus, not born, because he was cut from the womb after his mother had
-    died in labour. He came from Portell in Catalonia, and joined the Mercedarians, whom Saint Peter
-    Nolasco had lately founded to ransom Christians enslaved in Muslim lands. The accounts of his
-    life were written centuries afterwards, and their details are uncertain.
+    Raymond was called Nonnatus, not born, because, by tradition, he was cut from the womb after his
+    mother had died in labour. He came from Portell in Catalonia, and joined the Mercedarians, whom
+    Saint Peter Nolasco had lately founded to ransom Christians enslaved in Muslim lands. The
+    accounts of his life were written centuries afterwards, and their details are uncertain.
 
 
     They tell that he was sent to Algiers, and that when his money ran out he stayed as a hostage so

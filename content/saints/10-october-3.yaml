@@ -209,9 +209,10 @@
     Born into a prosperous and devout family at Guaratinguetá, Anthony Galvão was schooled by the
     Jesuits and became a Franciscan at twenty-one. He spent almost all his priestly life in São
     Paulo as preacher, confessor and doorkeeper. In 1774, with Sister Helena Maria of the Holy
-    Spirit, he founded a house of prayer for women, now the Monastery of Light. He was its architect
-    and worked among the masons for twenty-eight years. When a governor banished him for protesting
-    against a soldier’s execution, the people made such an outcry that the order was withdrawn.
+    Spirit, he founded a house of prayer for women, now the Monastery of Light. He designed it and
+    oversaw the building for decades, at times working among the masons. When a governor banished
+    him for protesting against a soldier’s execution, the people made such an outcry that the order
+    was withdrawn.
 
 
     Once, unable to visit a person in great pain, he wrote a line of prayer to Our Lady on a slip of

@@ -7,10 +7,11 @@
   place: France and Algeria
   aliases: [Brother Charles of Jesus]
   bio: >-
-    Orphaned at six, Charles de Foucauld lost his faith at school and became a rich, idle cavalry
-    officer. A dangerous exploration of Morocco sobered him, and the sight of Muslims at prayer made
-    him wonder about God. In 1886 he asked a Paris priest, Henri Huvelin, for instruction, and was
-    told to kneel down and confess. From that moment he knew that he could live only for God.
+    Orphaned as a small boy, Charles de Foucauld lost his faith at school and became a rich, idle
+    cavalry officer. A dangerous exploration of Morocco sobered him, and the sight of Muslims at
+    prayer made him wonder about God. In 1886 he asked a Paris priest, Henri Huvelin, for
+    instruction, and was told to kneel down and confess. From that moment he knew that he could live
+    only for God.
 
 
     He wanted the hidden life of Jesus at Nazareth. He was a Trappist for seven years, then a

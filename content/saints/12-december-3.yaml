@@ -62,10 +62,10 @@
   celebrations: [john_of_kanty_priest]
   bio: >-
     John came from the small town of Kęty to the university of Kraków, and apart from some years
-    running a school at Miechów he spent his life there, teaching philosophy and then theology. He
-    copied manuscripts in his own hand, many thousands of pages, and told his students to oppose
-    false opinions with patience and good manners. On his wall he wrote a warning against damaging
-    anyone’s good name, since it is so hard to make amends.
+    running a school at Miechów he spent nearly all his life there, teaching philosophy and then
+    theology. He copied manuscripts in his own hand, many thousands of pages, and told his students
+    to oppose false opinions with patience and good manners. On his wall he wrote a warning against
+    damaging anyone’s good name, since it is so hard to make amends.
 
 
     He ate little, slept on the floor and made pilgrimages to Rome on foot. The poor of Kraków knew
