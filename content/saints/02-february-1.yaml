@@ -46,6 +46,7 @@
     approved in 1607, to give girls the kind of schooling that the Jesuits gave boys. For a time she
     was deposed and humiliated through the intrigues of one of her own sisters, and bore it without
     bitterness. When she died at eighty-three there were thirty houses. She was canonised in 1949.
+    Her order keeps her feast on May 15.
   prayer: >-
     Saint Jeanne, wife, mother, widow and nun, you found your greatest work on the night your plans
     failed. Pray for families divided in faith, and for everyone who must seek a new path in middle

@@ -250,34 +250,6 @@
     us to bear interruptions with good grace, and ask his angels to light the road for all who
     travel tonight. Amen.
 
-- id: dominic-savio
-  name: Dominic Savio
-  title: Saint
-  feast: 03-09
-  role: Schoolboy
-  years: 1842–1857
-  place: Italy
-  patronage: [choirboys, altar servers, the falsely accused]
-  aliases: [Domenico Savio]
-  bio: >-
-    At his First Communion, aged seven, this blacksmith’s son wrote down four resolutions, among
-    them that Jesus and Mary would be his friends and that he would die rather than sin. At twelve
-    he met Saint John Bosco, who remarked that he seemed good cloth. Dominic asked him to be the
-    tailor and make a coat for the Lord.
-
-
-    At the Oratory in Turin he set about becoming a saint by putting stones in his bed and going
-    without blankets. Don Bosco forbade it, and told him to be cheerful, do his lessons and join in
-    the games. He learned this well enough to teach it to newcomers. He once stopped two boys from
-    fighting a duel with stones by standing between them with a crucifix, and he formed a group of
-    friends who quietly looked after the lonely and the difficult pupils. Several of them were among
-    the first Salesians. His lungs failed, and he died at home at fourteen. He was canonised in
-    1954, and the Salesians keep his feast on May 6.
-  prayer: >-
-    Saint Dominic Savio, you learned to be holy in the classroom and the playground. Pray for
-    schoolchildren, that they may choose good friends, notice the one who is left out, and have the
-    nerve to make peace. Amen.
-
 - id: john-ogilvie
   name: John Ogilvie
   title: Saint

@@ -134,34 +134,6 @@
     are estranged from their children or regret their own mistakes, and bring our families to ask
     and give forgiveness. Amen.
 
-- id: louise-de-marillac
-  name: Louise de Marillac
-  title: Saint
-  feast: 03-15
-  role: Widow and Foundress
-  years: 1591–1660
-  place: France
-  patronage: [social workers]
-  aliases: [Louise Le Gras]
-  bio: >-
-    Louise was born outside marriage into a distinguished French family and never knew her mother.
-    Refused by a convent because of her health, she married Antoine Le Gras, a secretary to the
-    queen, and had a son who caused her much worry. During her husband’s long illness she was
-    tormented by doubts, until at Pentecost 1623 she was given an assurance that she would one day
-    serve her neighbour in a new kind of community.
-
-
-    Saint Vincent de Paul became her director and, once she was widowed, sent her to inspect his
-    charitable confraternities. The anxious woman turned out to be a superb organiser. In 1633 she
-    took a few country girls into her house to train them, and so began the Daughters of Charity,
-    who had no cloister except the streets. She sent them to hospitals, foundlings, galley convicts,
-    village schools and battlefields, guiding them through hundreds of practical letters. She died
-    six months before Vincent. Saint John XXIII named her patron of Christian social workers.
-  prayer: >-
-    Saint Louise, God turned your anxious heart towards the needs of others and gave it peace. Pray
-    for social workers and carers who have more cases than hours, and make our charity both tender
-    and well ordered. Amen.
-
 - id: clement-mary-hofbauer
   name: Clement Mary Hofbauer
   title: Saint

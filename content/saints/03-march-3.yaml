@@ -20,7 +20,8 @@
     with the help of a drawing of a wheel. Neighbours and ambassadors alike came to Brother Klaus
     for advice. In 1481, when the Swiss cantons meeting at Stans were on the edge of civil war, a
     priest hurried to him by night and brought back a message that produced agreement within hours.
-    Swiss Catholics and Protestants both honour him. He was canonised in 1947.
+    Swiss Catholics and Protestants both honour him. He was canonised in 1947. Switzerland keeps his
+    feast on September 25.
   prayer: >-
     Brother Klaus, from your silence came the word that kept your country from war. Pray for those
     who negotiate peace, and for all who, like Dorothy, bear the cost of another’s calling. Ask God
@@ -167,33 +168,6 @@
     paradise. Remember us also. Remember those in prison, those under sentence of death, and all who
     have left it very late. Amen.
 
-- id: margaret-clitherow
-  name: Margaret Clitherow
-  title: Saint
-  feast: 03-25
-  role: Martyr
-  years: c. 1556–1586
-  place: England
-  patronage: [Catholic Women’s League]
-  aliases: [Pearl of York]
-  bio: >-
-    Margaret was the wife of a well-to-do butcher in the Shambles at York, good at business and
-    popular for her wit. Brought up a Protestant, she became a Catholic about three years after her
-    marriage. Her husband, who conformed to the established Church, paid her fines and asked no
-    questions. She was imprisoned three times for not attending its services, and used the time to
-    learn to read. She had a hidden room made for priests, and Mass was said in her house.
-
-
-    In March 1586 the house was searched, and a frightened boy showed where the vestments were kept.
-    Charged with harbouring priests, she refused to plead, so that her children and servants would
-    not have to give evidence nor a jury bear the guilt of her death. The penalty was to be crushed
-    under weights. She sent her hat to her husband and her shoes to her daughter Anne, prayed for
-    the queen, and died calling on Jesus. Anne became a nun. Margaret was canonised in 1970.
-  prayer: >-
-    Saint Margaret, you made room for the Mass above a busy shop and kept silent to shield your
-    children. Pray for households of mixed belief, and never let us take for granted the altar that
-    cost you so much. Amen.
-
 - id: ludger
   name: Ludger
   title: Saint
@@ -243,7 +217,8 @@
     returned with his kinswoman Saint Erentrude, for whom he founded a convent on the Nonnberg. Both
     communities have lasted to the present day. He is credited with reviving the salt workings,
     which gave the people a livelihood and the town its new name of Salzburg, and artists show him
-    holding a tub of salt. Tradition says that he died on Easter Sunday.
+    holding a tub of salt. Tradition says that he died on Easter Sunday. Salzburg keeps his feast on
+    September 24.
   prayer: >-
     Saint Rupert, you raised a city from ruins and cared for both its prayer and its daily work.
     Pray for towns that have lost their livelihood, and for Christians whose faith has lost its

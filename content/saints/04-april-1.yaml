@@ -243,7 +243,7 @@
     assassins waylaid him in a wood between Como and Milan and split his skull. He died saying the
     Creed; according to legend he wrote its first word on the ground in his blood. He was canonised
     within a year. His killer, Carino, repented and spent the rest of his life as a Dominican lay
-    brother.
+    brother. The order keeps Peter’s feast on June 4.
   prayer: >-
     Maker of heaven and earth, Peter confessed you as a child and with his last breath, and your
     mercy overtook his murderer. Keep us in that faith, and teach us to commend it by truth and
@@ -354,6 +354,7 @@
     Charity, Servants of the Poor, and set before them Christ on the cross, stripped of everything
     except love. Houses followed in Venice, Milan, Bergamo and Trent, and a congregation for men in
     1831. Saint Josephine Bakhita was later one of her Canossian sisters. She was canonised in 1988.
+    The Canossians keep her feast on May 8.
   prayer: >-
     Saint Magdalene, you missed a mother’s care and gave it to the children of the back streets.
     Pray that our own early hurts may make us kind, and that through us Jesus may be better known

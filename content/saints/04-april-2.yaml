@@ -82,34 +82,6 @@
     to see what is wrong, stay with those who are waiting for results, and provide for the sick who
     cannot pay. Amen.
 
-- id: teresa-of-the-andes
-  name: Teresa of the Andes
-  title: Saint
-  feast: 04-12
-  role: Virgin
-  years: 1900–1920
-  place: Chile
-  patronage: [young people]
-  aliases: [Teresa de Los Andes, Teresa of Jesus of Los Andes, Juanita Fernández Solar]
-  bio: >-
-    Juanita Fernández Solar grew up in a comfortable family in Santiago. She swam, played tennis,
-    sang, and loved to gallop across the country on horseback. By her own account she was also vain,
-    stubborn and quick to lose her temper, and she worked hard on these faults in preparing for her
-    First Communion. From that day, she wrote in her diary, Jesus spoke to her, and she had supposed
-    that he did so to everyone.
-
-
-    She taught catechism to the children on the family’s estates and, after reading Thérèse of
-    Lisieux and Elizabeth of the Trinity, set her heart on Carmel. In May 1919 she entered the poor
-    convent at Los Andes, taking the name Teresa of Jesus. Her letters home overflow with happiness,
-    and say that God is infinite joy. Eleven months later she caught typhus, made her vows on her
-    deathbed and died at nineteen. In 1993 she became Chile’s first saint, and crowds of young
-    people walk to her shrine every year. Chile and the Carmelites keep her feast on July 13.
-  prayer: >-
-    Saint Teresa, you found God’s joy on horseback and behind the grille of Carmel. Pray for the
-    young people of Chile and of our own family, that they may discover how happy his friendship can
-    make them. Amen.
-
 - id: martin-i
   name: Martin I
   title: Saint

@@ -20,7 +20,7 @@
     a cancer. The surgeon decided to amputate. On the night before the operation Peregrine dragged
     himself to a painting of the crucifixion, fell asleep praying, and seemed to see Christ come
     down and touch him. In the morning the leg was sound. He lived another twenty years, and was
-    canonised in 1726.
+    canonised in 1726. The Servites keep his feast on May 4.
   prayer: >-
     Saint Peregrine, you know how long the night is before an operation. Stay near all who have
     cancer, and those who wait with them. Ask the crucified Lord to lay his hand on them, to heal
@@ -89,7 +89,7 @@
   title: Saint
   feast: 05-03
   role: Apostle
-  years: d. c. 62
+  years: died c. 62
   place: Holy Land
   patronage: [Uruguay, fullers]
   aliases: ["James, son of Alphaeus", James the Lesser, James the Younger, James the Just]
@@ -117,7 +117,7 @@
   title: Saint
   feast: 05-04
   role: Martyr
-  years: d. 304
+  years: died 304
   place: Austria
   patronage:
     - firefighters
@@ -203,6 +203,34 @@
     Church in Canada, for parishes far from any priest, and for all whose ruin is another’s profit.
     Amen.
 
+- id: dominic-savio
+  name: Dominic Savio
+  title: Saint
+  feast: 05-06
+  role: Schoolboy
+  years: 1842–1857
+  place: Italy
+  patronage: [choirboys, altar servers, the falsely accused]
+  aliases: [Domenico Savio]
+  bio: >-
+    At his First Communion, aged seven, this blacksmith’s son wrote down four resolutions, among
+    them that Jesus and Mary would be his friends and that he would die rather than sin. At twelve
+    he met Saint John Bosco, who remarked that he seemed good cloth. Dominic asked him to be the
+    tailor and make a coat for the Lord.
+
+
+    At the Oratory in Turin he set about becoming a saint by putting stones in his bed and going
+    without blankets. Don Bosco forbade it, and told him to be cheerful, do his lessons and join in
+    the games. He learned this well enough to teach it to newcomers. He once stopped two boys from
+    fighting a duel with stones by standing between them with a crucifix, and he formed a group of
+    friends who quietly looked after the lonely and the difficult pupils. Several of them were among
+    the first Salesians. His lungs failed, and he died at home on March 9, 1857, aged fourteen. He
+    was canonised in 1954, and the Salesians keep his feast on May 6.
+  prayer: >-
+    Saint Dominic Savio, you learned to be holy in the classroom and the playground. Pray for
+    schoolchildren, that they may choose good friends, notice the one who is left out, and have the
+    nerve to make peace. Amen.
+
 - id: rose-venerini
   name: Rose Venerini
   title: Saint
@@ -280,6 +308,35 @@
     Saint Pachomius, a meal brought by strangers was your first news of Christ. Pray that we may be
     as kind to people whom we shall never see again, and patient with those whom we see every day.
     Amen.
+
+- id: louise-de-marillac
+  name: Louise de Marillac
+  title: Saint
+  feast: 05-09
+  role: Widow and Foundress
+  years: 1591–1660
+  place: France
+  patronage: [social workers]
+  aliases: [Louise Le Gras]
+  bio: >-
+    Louise was born outside marriage into a distinguished French family and never knew her mother.
+    Refused by a convent because of her health, she married Antoine Le Gras, a secretary to the
+    queen, and had a son who caused her much worry. During her husband’s long illness she was
+    tormented by doubts, until at Pentecost 1623 she was given an assurance that she would one day
+    serve her neighbour in a new kind of community.
+
+
+    Saint Vincent de Paul became her director and, once she was widowed, sent her to inspect his
+    charitable confraternities. The anxious woman turned out to be a superb organiser. In 1633 she
+    took a few country girls into her house to train them, and so began the Daughters of Charity,
+    who had no cloister except the streets. She sent them to hospitals, foundlings, galley convicts,
+    village schools and battlefields, guiding them through hundreds of practical letters. She died
+    six months before Vincent. Saint John XXIII named her patron of Christian social workers. In
+    2016 her feast was moved from March 15 to May 9.
+  prayer: >-
+    Saint Louise, God turned your anxious heart towards the needs of others and gave it peace. Pray
+    for social workers and carers who have more cases than hours, and make our charity both tender
+    and well ordered. Amen.
 
 - id: john-of-avila
   name: John of Ávila

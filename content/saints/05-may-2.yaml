@@ -29,7 +29,7 @@
   title: Saints
   feast: 05-12
   role: Martyrs
-  years: d. c. 304
+  years: died c. 304
   place: Rome
   aliases: [Nereo e Achilleo]
   celebrations: [nereus_of_terracina_and_achilleus_of_terracina_martyrs]
@@ -55,7 +55,7 @@
   title: Saint
   feast: 05-12
   role: Martyr
-  years: d. c. 304
+  years: died c. 304
   place: Rome
   patronage: [children, oaths, people seeking work]
   aliases: [Pancratius, Pancrazio, San Pancracio]
@@ -248,7 +248,7 @@
   title: Saint
   feast: 05-16
   role: Priest
-  years: d. 1265
+  years: died 1265
   place: England
   aliases: [Simon of England, Simon Anglus]
   bio: >-
@@ -330,7 +330,7 @@
   title: Saint
   feast: 05-18
   role: Pope and Martyr
-  years: d. 526
+  years: died 526
   place: Italy
   aliases: [Pope John I]
   celebrations: [john_i_pope]

@@ -3,7 +3,7 @@
   title: Saints
   feast: 05-21
   role: Martyrs
-  years: d. 1915–1937
+  years: died 1915–1937
   place: Mexico
   aliases: [Cristóbal Magallanes, Mexican Martyrs, Cristero Martyrs, Toribio Romo]
   celebrations: [christopher_magallanes_priest_and_companions_martyrs]
@@ -113,7 +113,7 @@
   title: Saint
   feast: 05-24
   role: Priest and Monk
-  years: d. c. 445
+  years: died c. 445
   place: France
   aliases: [Vincentius Lirinensis]
   bio: >-
@@ -280,7 +280,7 @@
   title: Saint
   feast: 05-27
   role: Bishop
-  years: d. c. 604
+  years: died c. 604
   place: Rome and England
   aliases: [Austin of Canterbury, Apostle of the English]
   celebrations: [augustine_of_canterbury_bishop]

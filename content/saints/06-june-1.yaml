@@ -32,7 +32,7 @@
   title: Saints
   feast: 06-02
   role: Martyrs
-  years: d. 304
+  years: died 304
   place: Rome
   aliases: [Peter the Exorcist, Marcellino e Pietro]
   celebrations: [marcellinus_of_rome_and_peter_the_exorcist_martyrs]
@@ -59,7 +59,7 @@
   title: Saints
   feast: 06-03
   role: Martyrs
-  years: d. 1885–1887
+  years: died 1885–1887
   place: Uganda
   patronage: [African youth]
   aliases: [Uganda Martyrs, Martyrs of Uganda, Karoli Lwanga, Kizito]
@@ -88,7 +88,7 @@
   title: Saint
   feast: 06-03
   role: Abbot
-  years: d. c. 618
+  years: died c. 618
   place: Ireland
   patronage: [Dublin]
   aliases: [Coemgen, Caoimhín]
@@ -252,6 +252,34 @@
     Saint Mariam Thresia, you walked into troubled houses when others stayed outside. Visit with
     your prayers the families worn down by drink, debt or sickness, and bring them something of the
     peace of Nazareth. Amen.
+
+- id: hedwig-of-poland
+  name: Hedwig of Poland
+  title: Saint
+  feast: 06-08
+  role: Queen
+  years: c. 1374–1399
+  place: Hungary and Poland
+  patronage: [Poland, queens]
+  aliases: [Jadwiga, Jadwiga of Poland, Hedwig of Anjou]
+  bio: >-
+    Hedwig, in Polish Jadwiga, was a daughter of the King of Hungary and Poland, and was crowned in
+    Kraków as sovereign in her own right at the age of ten. She had been promised from infancy to
+    William of Austria, and was fond of him. The Polish lords wanted her to marry Jagiełło, the much
+    older pagan ruler of Lithuania, who offered to be baptised with his people. After long prayer
+    before a black crucifix that still hangs in Wawel Cathedral, she agreed. The marriage, in 1386,
+    brought the last pagan state in Europe into the Church.
+
+
+    She proved a skilful negotiator, founded hospitals and provided for the training of Lithuanian
+    priests. When the king compensated some peasants whose cattle had been seized, she is said to
+    have asked who would give them back their tears. She died on July 17, 1399, a few days after her
+    newborn daughter, and left her jewels to restore the university of Kraków. Saint John Paul II,
+    one of its students, canonised her in 1997. Poland keeps her feast on June 8.
+  prayer: >-
+    Saint Hedwig, you brought the hardest choice of your young life to the foot of the cross. Pray
+    for Poland and Lithuania, and teach those in authority to count the tears of the poor as well as
+    their losses. Amen.
 
 - id: ephrem-the-syrian
   name: Ephrem the Syrian

@@ -34,7 +34,7 @@
   title: Saint
   feast: 06-12
   role: Pope
-  years: d. 816
+  years: died 816
   place: Rome
   aliases: [Pope Leo III]
   bio: >-
@@ -121,7 +121,7 @@
   title: Saint
   feast: 06-14
   role: Bishop
-  years: d. 847
+  years: died 847
   place: Sicily and Constantinople
   aliases: [Methodius the Confessor, Methodius I]
   bio: >-
@@ -176,7 +176,7 @@
   title: Saint
   feast: 06-15
   role: Martyr
-  years: d. c. 303
+  years: died c. 303
   place: Italy
   patronage: [dancers, actors, epilepsy, Bohemia]
   aliases: [Vito, Guy, Veit]

@@ -146,7 +146,7 @@
   title: Saint
   feast: 06-24
   role: Prophet and Martyr
-  years: d. c. 29
+  years: died c. 29
   place: Holy Land
   patronage: [baptism, converts, Florence, French Canadians, Jordan, Puerto Rico]
   aliases: [John the Forerunner, John the Baptiser, San Juan Bautista, Jean-Baptiste]
@@ -288,7 +288,7 @@
   title: Saint
   feast: 06-29
   role: Apostle
-  years: d. c. 64
+  years: died c. 64
   place: Galilee and Rome
   patronage: [popes, fishermen, Rome, locksmiths]
   aliases: [Simon Peter, Cephas, Peter the Apostle, San Pedro]
@@ -320,7 +320,7 @@
   title: Saint
   feast: 06-29
   role: Apostle
-  years: d. c. 67
+  years: died c. 67
   place: Tarsus and Rome
   patronage: [missionaries, writers, tentmakers, Rome, Malta]
   aliases: [Saul of Tarsus, Paul the Apostle, Apostle of the Gentiles, San Pablo]
@@ -351,7 +351,7 @@
   name: First Martyrs of the Church of Rome
   feast: 06-30
   role: Martyrs
-  years: d. 64
+  years: died 64
   place: Rome
   aliases: [Protomartyrs of Rome, First Martyrs of the Holy Roman Church]
   celebrations: [first_martyrs_of_the_holy_roman_church]

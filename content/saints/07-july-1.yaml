@@ -295,7 +295,7 @@
   title: Saints
   feast: 07-09
   role: Martyrs
-  years: d. 1648–1930
+  years: died 1648–1930
   place: China
   aliases: [Chinese Martyrs, Martyrs of China, Martyr Saints of China]
   celebrations: [augustine_zhao_rong_priest_and_companions_martyrs]

@@ -32,7 +32,7 @@
   title: Saint
   feast: 07-11
   role: Princess and Widow
-  years: d. 969
+  years: died 969
   place: Kyivan Rus
   patronage: [widows, converts]
   aliases: [Olga of Kiev, Olha, Helga]
@@ -169,6 +169,35 @@
     Blessed Carlos Manuel, through years of illness and office work you kept your eyes on the night
     of Easter. Pray for Puerto Rico, and help us to understand what we celebrate and to live by it.
     Amen.
+
+- id: teresa-of-the-andes
+  name: Teresa of the Andes
+  title: Saint
+  feast: 07-13
+  role: Virgin
+  years: 1900–1920
+  place: Chile
+  patronage: [young people]
+  aliases: [Teresa de Los Andes, Teresa of Jesus of Los Andes, Juanita Fernández Solar]
+  bio: >-
+    Juanita Fernández Solar grew up in a comfortable family in Santiago. She swam, played tennis,
+    sang, and loved to gallop across the country on horseback. By her own account she was also vain,
+    stubborn and quick to lose her temper, and she worked hard on these faults in preparing for her
+    First Communion. From that day, she wrote in her diary, Jesus spoke to her, and she had supposed
+    that he did so to everyone.
+
+
+    She taught catechism to the children on the family’s estates and, after reading Thérèse of
+    Lisieux and Elizabeth of the Trinity, set her heart on Carmel. In May 1919 she entered the poor
+    convent at Los Andes, taking the name Teresa of Jesus. Her letters home overflow with happiness,
+    and say that God is infinite joy. Eleven months later she caught typhus, made her vows on her
+    deathbed and died on April 12, 1920, aged nineteen. In 1993 she became Chile’s first saint, and
+    crowds of young people walk to her shrine every year. Chile and the Carmelites keep her feast on
+    July 13, her birthday.
+  prayer: >-
+    Saint Teresa, you found God’s joy on horseback and behind the grille of Carmel. Pray for the
+    young people of Chile and of our own family, that they may discover how happy his friendship can
+    make them. Amen.
 
 - id: camillus-de-lellis
   name: Camillus de Lellis
@@ -342,7 +371,7 @@
   name: Carmelite Martyrs of Compiègne
   feast: 07-17
   role: Virgins and Martyrs
-  years: d. 1794
+  years: died 1794
   place: France
   aliases: [Martyrs of Compiègne, Teresa of Saint Augustine and Companions, Carmelites of Compiègne]
   bio: >-
@@ -363,34 +392,6 @@
     Holy Carmelites of Compiègne, you kept the psalm going until the last voice was stilled. Pray
     for countries in the grip of hatred, and help us to lend one another courage when our own runs
     short. Amen.
-
-- id: hedwig-of-poland
-  name: Hedwig of Poland
-  title: Saint
-  feast: 07-17
-  role: Queen
-  years: c. 1374–1399
-  place: Hungary and Poland
-  patronage: [Poland, queens]
-  aliases: [Jadwiga, Jadwiga of Poland, Hedwig of Anjou]
-  bio: >-
-    Hedwig, in Polish Jadwiga, was a daughter of the King of Hungary and Poland, and was crowned in
-    Kraków as sovereign in her own right at the age of ten. She had been promised from infancy to
-    William of Austria, and was fond of him. The Polish lords wanted her to marry Jagiełło, the much
-    older pagan ruler of Lithuania, who offered to be baptised with his people. After long prayer
-    before a black crucifix that still hangs in Wawel Cathedral, she agreed. The marriage, in 1386,
-    brought the last pagan state in Europe into the Church.
-
-
-    She proved a skilful negotiator, founded hospitals and provided for the training of Lithuanian
-    priests. When the king compensated some peasants whose cattle had been seized, she is said to
-    have asked who would give them back their tears. She died at twenty-five, a few days after her
-    newborn daughter, and left her jewels to restore the university of Kraków. Saint John Paul II,
-    one of its students, canonised her in 1997.
-  prayer: >-
-    Saint Hedwig, you brought the hardest choice of your young life to the foot of the cross. Pray
-    for Poland and Lithuania, and teach those in authority to count the tears of the poor as well as
-    their losses. Amen.
 
 - id: bruno-of-segni
   name: Bruno of Segni
@@ -480,7 +481,7 @@
   title: Saint
   feast: 07-20
   role: Virgin and Martyr
-  years: d. c. 304
+  years: died c. 304
   place: Asia Minor
   patronage: [pregnant women, childbirth]
   aliases: [Marina of Antioch, Margaret the Virgin]

@@ -126,7 +126,7 @@
   title: Saint
   feast: 07-25
   role: Apostle
-  years: d. c. 44
+  years: died c. 44
   place: Holy Land
   patronage: [Spain, pilgrims, Galicia]
   aliases: ["James, son of Zebedee", James the Great, James the Apostle, Santiago]
@@ -247,40 +247,12 @@
     May they be honoured in their families, and trust that God is doing more through them than they
     know. Amen.
 
-- id: titus-brandsma
-  name: Titus Brandsma
-  title: Saint
-  feast: 07-26
-  role: Priest and Martyr
-  years: 1881–1942
-  place: Netherlands
-  patronage: [journalists]
-  aliases: [Anno Sjoerd Brandsma]
-  bio: >-
-    Anno Brandsma, the son of a Frisian dairy farmer, took the name Titus as a Carmelite. He taught
-    philosophy and the history of mysticism at the Catholic University of Nijmegen, and served as
-    its rector. Small, frail and always busy, he was also a working journalist, and adviser to the
-    country’s Catholic press. He lectured against Nazi ideas in the 1930s and protested at the
-    treatment of the Jews.
-
-
-    Under the German occupation he opposed the removal of Jewish children from Catholic schools. In
-    January 1942, on behalf of the bishops, he went from editor to editor to say that no Catholic
-    paper could print Nazi propaganda. He was arrested before he had finished the round. In prison
-    he arranged his cell like a friar’s, wrote poems and began a life of Saint Teresa. At Dachau he
-    was repeatedly beaten, and urged his companions to pray for the guards. He gave his rosary to
-    the nurse who killed him by injection; she later returned to the faith and testified for his
-    cause. He was canonised in 2022.
-  prayer: >-
-    Saint Titus, you would not let a lie be printed, and you would not hate those who killed you for
-    it. Pray for journalists in danger, and make us careful that what we pass on is true. Amen.
-
 - id: pantaleon
   name: Pantaleon
   title: Saint
   feast: 07-27
   role: Martyr
-  years: d. c. 305
+  years: died c. 305
   place: Asia Minor
   patronage: [physicians, midwives]
   aliases: [Panteleimon, Pantaleone]
@@ -328,6 +300,34 @@
     Saint Simeon, you stood for years between earth and heaven and had patience for everyone who
     called up to you. Pray for Syria, and help us to stay at our own post with our hearts lifted to
     God. Amen.
+
+- id: titus-brandsma
+  name: Titus Brandsma
+  title: Saint
+  feast: 07-27
+  role: Priest and Martyr
+  years: 1881–1942
+  place: Netherlands
+  patronage: [journalists]
+  aliases: [Anno Sjoerd Brandsma]
+  bio: >-
+    Anno Brandsma, the son of a Frisian dairy farmer, took the name Titus as a Carmelite. He taught
+    philosophy and the history of mysticism at the Catholic University of Nijmegen, and served as
+    its rector. Small, frail and always busy, he was also a working journalist, and adviser to the
+    country’s Catholic press. He lectured against Nazi ideas in the 1930s and protested at the
+    treatment of the Jews.
+
+
+    Under the German occupation he opposed the removal of Jewish children from Catholic schools. In
+    January 1942, on behalf of the bishops, he went from editor to editor to say that no Catholic
+    paper could print Nazi propaganda. He was arrested before he had finished the round. In prison
+    he arranged his cell like a friar’s, wrote poems and began a life of Saint Teresa. At Dachau he
+    was repeatedly beaten, and urged his companions to pray for the guards. He gave his rosary to
+    the nurse who killed him by injection on July 26; she later returned to the faith and testified
+    for his cause. He was canonised in 2022.
+  prayer: >-
+    Saint Titus, you would not let a lie be printed, and you would not hate those who killed you for
+    it. Pray for journalists in danger, and make us careful that what we pass on is true. Amen.
 
 - id: alphonsa
   name: Alphonsa of the Immaculate Conception

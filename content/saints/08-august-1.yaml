@@ -35,7 +35,7 @@
   title: Saint
   feast: 08-02
   role: Bishop
-  years: d. 371
+  years: died 371
   place: Italy
   patronage: [Piedmont]
   aliases: [Eusebio di Vercelli]
@@ -204,7 +204,7 @@
   title: Saint
   feast: 08-06
   role: Pope
-  years: d. 523
+  years: died 523
   place: Italy
   patronage: [Frosinone]
   aliases: [Pope Hormisdas, Ormisda]
@@ -248,7 +248,7 @@
     at home and taught neglected children. In 1892 she went with them to Montevideo, and then to
     Argentina and Brazil, where seven of her sisters were killed at their mission in 1901. She asked
     to be buried among the working people of Montevideo, and in 2022 was canonised as Uruguay’s
-    first saint.
+    first saint. Her feast is kept there on August 9.
   prayer: >-
     Saint Maria Francesca, you stopped to bandage a stranger and it led you across the ocean. Pray
     for Uruguay, and make us ready to attend to the person in front of us, wherever that may take
@@ -259,7 +259,7 @@
   title: Saints
   feast: 08-07
   role: Pope and Deacons, Martyrs
-  years: d. 258
+  years: died 258
   place: Rome
   aliases: [Xystus II, Pope Sixtus II, Felicissimus and Agapitus]
   celebrations: [sixtus_ii_pope_and_companions_martyrs]
@@ -406,7 +406,7 @@
   title: Saint
   feast: 08-10
   role: Deacon and Martyr
-  years: d. 258
+  years: died 258
   place: Rome
   patronage: [deacons, cooks, the poor, librarians, comedians, Rome]
   aliases: [Lawrence of Rome, Laurence, San Lorenzo]

@@ -59,12 +59,39 @@
     feeling his comfort. Pray for the bereaved, and for those who want to forgive and find that it
     takes time. Amen.
 
+- id: isidore-bakanja
+  name: Isidore Bakanja
+  title: Blessed
+  feast: 08-12
+  role: Martyr
+  years: c. 1887–1909
+  place: Congo
+  aliases: [Isidore of the Congo]
+  bio: >-
+    Isidore Bakanja, of the Boangi people, was working as a builder’s labourer at Mbandaka, in King
+    Leopold’s Congo, when he met Trappist missionaries. He was baptised in 1906. They taught him
+    that a Christian is known by the rosary and the scapular, and he was never without either.
+
+
+    He took a job as a servant on a rubber plantation, where in his free time he taught other
+    workers to pray. The Belgian manager hated religion, believing that it undermined his authority,
+    and ordered him to take off the scapular. When he did not, the man tore it from his neck and had
+    him flogged with a hide whip studded with nails, then chained up and hidden from a visiting
+    inspector. Isidore dragged himself into the inspector’s path. He was taken away and cared for,
+    but the wounds were past healing, and he lingered for six months. He told the priests who
+    anointed him that he had forgiven the manager and would pray for him in heaven. He died in
+    August 1909 and was beatified in 1994.
+  prayer: >-
+    Blessed Isidore, you would not take off the sign that you belonged to Jesus and Mary. Pray for
+    the people of the Congo and for all ill-treated workers, and make us unashamed to be known as
+    Christians. Amen.
+
 - id: pontian-and-hippolytus
   name: Pontian and Hippolytus
   title: Saints
   feast: 08-13
   role: Pope and Priest, Martyrs
-  years: d. c. 235
+  years: died c. 235
   place: Rome and Sardinia
   aliases: [Pontianus, Hippolytus of Rome, Pope Pontian]
   celebrations: [pontian_i_pope_and_hippolytus_of_rome_priest]
@@ -170,61 +197,6 @@
     Saint Tarcisius, you held the Body of the Lord to your heart and would not let go. Pray for
     altar servers and for those who take Communion to the sick, and make us mindful of whom we carry
     home from Mass. Amen.
-
-- id: stanislaw-kostka
-  name: Stanisław Kostka
-  title: Saint
-  feast: 08-15
-  role: Religious
-  years: 1550–1568
-  place: Poland and Rome
-  patronage: [young people, novices, students, Poland]
-  aliases: [Stanislaus Kostka, Stanislas Kostka]
-  bio: >-
-    Stanisław, the son of a Polish senator, was sent at fourteen to the Jesuit college in Vienna
-    with his elder brother Paul, who found his piety maddening and bullied him for two years. During
-    a grave illness, when their landlord would not let a priest into the house, he believed that
-    angels brought him Communion, and that Our Lady told him to join the Society of Jesus.
-
-
-    The Jesuits in Vienna would not take him without his father’s consent, which there was no hope
-    of getting. So in August 1567 he dressed as a peasant, eluded his brother’s pursuit and walked
-    some four hundred miles into Germany. Saint Peter Canisius tried him for a few weeks at waiting
-    on tables, and sent him on to Rome, where Saint Francis Borgia received him. His father wrote
-    threatening chains. He was a novice for less than ten months, doing ordinary things with great
-    care, and died of a fever on the feast of the Assumption, aged seventeen. Paul lived to repent,
-    and gave evidence of his holiness.
-  prayer: >-
-    Saint Stanisław, you knew that you were born for greater things and set out on foot to find
-    them. Pray for young people who are bullied, and for those whose families cannot understand
-    their calling. Amen.
-
-- id: isidore-bakanja
-  name: Isidore Bakanja
-  title: Blessed
-  feast: 08-15
-  role: Martyr
-  years: c. 1887–1909
-  place: Congo
-  aliases: [Isidore of the Congo]
-  bio: >-
-    Isidore Bakanja, of the Boangi people, was working as a builder’s labourer at Mbandaka, in King
-    Leopold’s Congo, when he met Trappist missionaries. He was baptised in 1906. They taught him
-    that a Christian is known by the rosary and the scapular, and he was never without either.
-
-
-    He took a job as a servant on a rubber plantation, where in his free time he taught other
-    workers to pray. The Belgian manager hated religion, believing that it undermined his authority,
-    and ordered him to take off the scapular. When he did not, the man tore it from his neck and had
-    him flogged with a hide whip studded with nails, then chained up and hidden from a visiting
-    inspector. Isidore dragged himself into the inspector’s path. He was taken away and cared for,
-    but the wounds were past healing, and he lingered for six months. He told the priests who
-    anointed him that he had forgiven the manager and would pray for him in heaven. He was beatified
-    in 1994.
-  prayer: >-
-    Blessed Isidore, you would not take off the sign that you belonged to Jesus and Mary. Pray for
-    the people of the Congo and for all ill-treated workers, and make us unashamed to be known as
-    Christians. Amen.
 
 - id: stephen-of-hungary
   name: Stephen of Hungary

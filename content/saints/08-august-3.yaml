@@ -49,7 +49,7 @@
     order’s tradition says that, hearing that some cardinals wished to make him pope, he hid in the
     mountains until the danger had passed. He died in the poor friary at Todi. Near the end he kept
     asking for his book, and the brothers brought one after another before they understood that he
-    meant the crucifix.
+    meant the crucifix. The Servites keep his feast on August 23.
   prayer: >-
     Saint Philip Benizi, after all your studies you wanted only one book. Teach us to read the
     crucifix, and to learn from it how to answer a blow with a blessing. Amen.
@@ -313,7 +313,8 @@
     So began the Little Sisters of the Poor. But their priest adviser removed her from office, gave
     himself out as the founder, and at last sent her to live among the novices. She stayed there for
     twenty-seven years, and most of them never knew who she was. At her death there were some two
-    thousand four hundred sisters. The truth came out later, and she was canonised in 2009.
+    thousand four hundred sisters. The truth came out later, and she was canonised in 2009. Her
+    sisters keep her feast on August 30.
   prayer: >-
     Saint Jeanne, you gave up your bed to an old woman and your good name to God. Pray that no one
     may grow old unwanted, and keep us at peace when others have the credit for what we did. Amen.
@@ -323,7 +324,7 @@
   title: Saint
   feast: 08-30
   role: Hermit
-  years: d. c. 670
+  years: died c. 670
   place: Ireland and France
   patronage: [gardeners, taxi drivers, haemorrhoids]
   aliases: [Fiachra, Fiacrius]
@@ -346,12 +347,40 @@
     prayers our gardens and allotments, and teach us to weed our hearts patiently and to wait for
     God to give the growth. Amen.
 
+- id: margaret-clitherow
+  name: Margaret Clitherow
+  title: Saint
+  feast: 08-30
+  role: Martyr
+  years: c. 1556–1586
+  place: England
+  patronage: [Catholic Women’s League]
+  aliases: [Pearl of York]
+  bio: >-
+    Margaret was the wife of a well-to-do butcher in the Shambles at York, good at business and
+    popular for her wit. Brought up a Protestant, she became a Catholic about three years after her
+    marriage. Her husband, who conformed to the established Church, paid her fines and asked no
+    questions. She was imprisoned three times for not attending its services, and used the time to
+    learn to read. She had a hidden room made for priests, and Mass was said in her house.
+
+
+    In March 1586 the house was searched, and a frightened boy showed where the vestments were kept.
+    Charged with harbouring priests, she refused to plead, so that her children and servants would
+    not have to give evidence nor a jury bear the guilt of her death. The penalty was to be crushed
+    under weights. She sent her hat to her husband and her shoes to her daughter Anne, prayed for
+    the queen, and died on March 25, calling on Jesus. Anne became a nun. Margaret was canonised in
+    1970, and England keeps her feast on August 30.
+  prayer: >-
+    Saint Margaret, you made room for the Mass above a busy shop and kept silent to shield your
+    children. Pray for households of mixed belief, and never let us take for granted the altar that
+    cost you so much. Amen.
+
 - id: aidan-of-lindisfarne
   name: Aidan of Lindisfarne
   title: Saint
   feast: 08-31
   role: Bishop
-  years: d. 651
+  years: died 651
   place: Ireland and England
   patronage: [Northumbria]
   aliases: [Aodhán, Apostle of Northumbria]

@@ -215,7 +215,7 @@
 
 
     In his last illness he had all his remaining money distributed, and died on a bed that he had
-    already given away.
+    already given away. The Augustinians keep his feast on October 10.
   prayer: >-
     Saint Thomas of Villanova, you held that a bishop’s income belonged to the poor. Show us what we
     are keeping that another person needs, and help us to hand it over while there is time. Amen.

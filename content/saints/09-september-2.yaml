@@ -102,6 +102,7 @@
 
 
     He was stabbed to death during a procession at Acre by a man whom he had removed from office.
+    The Carmelites keep his feast on September 17.
   prayer: >-
     Saint Albert, you gave the hermits of Carmel a rule short enough to carry in the heart. Help us
     to order our days simply, with room for work, for silence and for the word of God. Amen.

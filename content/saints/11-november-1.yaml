@@ -18,7 +18,7 @@
     times and sent to Sachsenhausen. When his health failed, the regime, fearing to make a martyr,
     confined him in the abbey of Ettal. He returned to the ruined city in May 1945. On All Saints’
     Day he suffered a fatal stroke while preaching, and remained upright on his artificial leg. He
-    was beatified in 1987.
+    was beatified in 1987. Munich and the Jesuits keep his feast on November 3.
   prayer: >-
     Blessed Rupert, you recognised an evil cause early and would not be quiet about it. Give us
     clear sight in public affairs, a generous hand for our neighbours, and the strength to stay
@@ -46,7 +46,7 @@
     home as legate, but companions whom he left to be trained founded Mellifont, Ireland’s first
     Cistercian abbey, in 1142. On a second journey he fell ill at Clairvaux and died on All Souls’
     Day with his friend Saint Bernard beside him. Bernard wrote his life. The prophecies about the
-    popes that bear his name are a sixteenth-century forgery.
+    popes that bear his name are a sixteenth-century forgery. Ireland keeps his feast on November 3.
   prayer: >-
     Saint Malachy, you found the Church in Ireland weary and set about its renewal on foot. Pray for
     it again today, and obtain for us a faithful friend to help us in life and be with us at death.

@@ -83,6 +83,35 @@
     for all who have left their homeland, and ask the Heart of Jesus to make us bolder than our
     fears. Amen.
 
+- id: stanislaw-kostka
+  name: Stanisław Kostka
+  title: Saint
+  feast: 11-13
+  role: Religious
+  years: 1550–1568
+  place: Poland and Rome
+  patronage: [young people, novices, students, Poland]
+  aliases: [Stanislaus Kostka, Stanislas Kostka]
+  bio: >-
+    Stanisław, the son of a Polish senator, was sent at fourteen to the Jesuit college in Vienna
+    with his elder brother Paul, who found his piety maddening and bullied him for two years. During
+    a grave illness, when their landlord would not let a priest into the house, he believed that
+    angels brought him Communion, and that Our Lady told him to join the Society of Jesus.
+
+
+    The Jesuits in Vienna would not take him without his father’s consent, which there was no hope
+    of getting. So in August 1567 he dressed as a peasant, eluded his brother’s pursuit and walked
+    some four hundred miles into Germany. Saint Peter Canisius tried him for a few weeks at waiting
+    on tables, and sent him on to Rome, where Saint Francis Borgia received him. His father wrote
+    threatening chains. He was a novice for less than ten months, doing ordinary things with great
+    care, and died of a fever on the feast of the Assumption, aged seventeen. Paul lived to repent,
+    and gave evidence of his holiness. The Jesuits keep his feast on November 13, and Poland on
+    September 18.
+  prayer: >-
+    Saint Stanisław, you knew that you were born for greater things and set out on foot to find
+    them. Pray for young people who are bullied, and for those whose families cannot understand
+    their calling. Amen.
+
 - id: laurence-otoole
   name: Laurence O’Toole
   title: Saint
