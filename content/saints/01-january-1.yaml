@@ -63,8 +63,8 @@
     370, he built a hospital, guest house and refuge for the poor so large that people called it a
     new city. When the Arian emperor’s prefect threatened him with confiscation, exile and death, he
     replied that he owned only some worn clothes and a few books, and was at home anywhere on God’s
-    earth. He wrote a lasting defence of the divinity of the Holy Spirit, and died, worn out, at
-    about forty-nine.
+    earth. He wrote a lasting defence of the Holy Spirit’s divinity, and died, worn out, at about
+    forty-nine.
   prayer: >-
     Saint Basil, you told the rich that their spare bread belonged to the hungry and their stored
     coats to the cold. Pray that the Holy Spirit, whose glory you defended, may open our cupboards

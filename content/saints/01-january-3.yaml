@@ -148,7 +148,7 @@
   celebrations: [francis_de_sales_bishop]
   bio: >-
     As a student in Paris, Francis was tormented for weeks by the fear that he was damned. It lifted
-    as he prayed before a statue of Our Lady, and he spent the rest of his life persuading people of
+    as he prayed before a statue of Our Lady, and ever afterwards he worked at persuading people of
     God’s love. He took a doctorate in law at Padua to please his father, then became a priest and
     volunteered for the Calvinist district of the Chablais. When no one would come to hear him, he
     wrote leaflets and slipped them under doors. In four years much of the region returned to the
@@ -157,8 +157,8 @@
 
     From 1602 he was Bishop of Geneva, living at Annecy. He visited mountain parishes, taught
     children their catechism and instructed a deaf servant by signs. His Introduction to the Devout
-    Life showed that soldiers, shopkeepers and married women can be holy where they are. With Saint
-    Jane Frances de Chantal he founded the Visitation order, open to women too frail for other
+    Life showed that soldiers, shopkeepers and married women can be holy where they are. He and
+    Saint Jane Frances de Chantal began the Visitation order, open to women too frail for other
     convents. His famous gentleness was won by long struggle with a quick temper.
   prayer: >-
     Saint Francis de Sales, you mastered your temper and wrote to make the love of God believable.

@@ -264,9 +264,9 @@
 
     Others asked to join them. Encouraged by Saint Peter of Verona, they took the Rule of Saint
     Augustine, a black habit and the name Servants of Mary. Their order became known for its
-    devotion to Our Lady at the foot of the cross, and received final approval in 1304. Only Alexis,
-    who had remained a lay brother and begged for the community, lived to see it. The seven share
-    one tomb, and in 1888 Pope Leo XIII canonised them together.
+    devotion to Our Lady in her sorrows, and received final approval in 1304. Only Alexis, who had
+    remained a lay brother and begged for the community, lived to see it. The seven share one tomb,
+    and in 1888 Pope Leo XIII canonised them together.
   prayer: >-
     Holy Founders, in a quarrelling city you seven were of one heart. Pray that our friendships may
     bring us nearer to God, and that we may stand with Mary beside those who are on the cross today.

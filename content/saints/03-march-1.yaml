@@ -259,9 +259,9 @@
   place: Scotland
   bio: >-
     The son of a Banffshire laird, John Ogilvie was raised a Calvinist and sent abroad for his
-    education. The religious debates that he heard there unsettled him, and at seventeen he was
-    received into the Catholic Church at Louvain. He became a Jesuit, was ordained in Paris, and
-    begged to be sent to Scotland, where saying Mass was a crime.
+    education. The religious debates that he heard there unsettled him, and at seventeen he became a
+    Catholic at Louvain. He joined the Jesuits, was ordained in Paris, and begged to be sent to
+    Scotland, where saying Mass was a crime.
 
 
     He landed in 1613, posing as a horse dealer named Watson, and ministered in secret in Edinburgh

@@ -149,10 +149,10 @@
     Isidore was educated by his elder brother, Saint Leander. A story says that he once ran away
     from his lessons, noticed how a rope had worn a groove in the stone of a well, and went back
     persuaded that persistence would do the same for him. He succeeded Leander as Bishop of Seville
-    in about 600 and served for more than thirty-five years. At the Fourth Council of Toledo in 633
-    he secured schools for the training of clergy and a common liturgy for Spain. That council
-    forbade forced baptism, though it passed other harsh measures against Jews, which the Church
-    today rejects.
+    in about 600 and served for more than thirty-five years. In 633, presiding over a council at
+    Toledo, he secured schools for the training of clergy and a common liturgy for Spain. That
+    council forbade forced baptism, though it passed other harsh measures against Jews, which the
+    Church today rejects.
 
 
     Seeing the learning of the ancient world slipping away, he set out to save what he could. His

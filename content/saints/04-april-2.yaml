@@ -239,10 +239,9 @@
 
     In 1098, when he was about seventy, he set out again with some twenty monks, including Saints
     Alberic and Stephen Harding, and founded a new monastery at Cîteaux, south of Dijon. It was the
-    beginning of the Cistercian order. He had been there little more than a year when the monks of
-    Molesme appealed to the Pope to have him back. Robert obeyed, left the life that he had always
-    wanted, and governed Molesme well until his death. Cistercians honour him as the first of their
-    three founders.
+    beginning of the Cistercian order. The next year his old community persuaded the Pope to send
+    him back. Robert obeyed, left the life that he had always wanted, and governed Molesme well
+    until his death. Cistercians honour him as the first of their three founders.
   prayer: >-
     Saint Robert, you made a new start at seventy and gave it up when you were called back. Pray
     that we may never grow too old to want something better, nor too attached to hand it over to

@@ -12,8 +12,8 @@
     He came at length to the Norman abbey of Bec, where he was monk, prior and abbot for
     thirty-three years. He was a much-loved teacher, who told another abbot that boys, like young
     trees, grow crooked if they are hemmed in with threats and blows. He described his own work as
-    faith seeking understanding. His Proslogion, written as a prayer, argues that God is that than
-    which nothing greater can be thought, and a later book asks why God became man.
+    faith seeking understanding. His Proslogion, written as a prayer, reasons from the idea that
+    nothing greater than God can be thought, and a later book asks why God became man.
 
 
     In 1093 he was made Archbishop of Canterbury, the staff being forced into his clenched hand. He

@@ -18,8 +18,8 @@
     streets of the city with a sack. He could not read, but people brought him their quarrels, their
     sick and their children, and many told of cures. A favourite story says that he always passed by
     the house of a grasping moneylender. Ordered to call there, he came home with a sack that
-    dripped blood, and explained that it was the blood of the poor. He was blind for the last two
-    years of his life, and was canonised in 1951.
+    dripped blood, and explained that it was the blood of the poor. He lost his sight two years
+    before he died, and was canonised in 1951.
   prayer: >-
     Saint Ignatius, you went out with an empty sack and left a blessing at each door. Help us to
     keep the promises that we have put off, and to want nothing that was wrung from the poor. Amen.
@@ -206,10 +206,10 @@
 
 
     That passage in the first chapter of Acts is all that Scripture says of him. He had followed
-    from the beginning without once being named in the Gospels. Early writers thought that he was
-    one of the seventy-two disciples, and Clement of Alexandria reports that he taught self-denial.
-    Traditions disagree about where he preached and how he was martyred. The abbey that bears his
-    name at Trier, in Germany, claims his relics and still draws pilgrims on foot.
+    from the beginning without once being named in the Gospels. Early writers counted him among the
+    seventy-two disciples, and Clement of Alexandria reports that he taught self-denial. Traditions
+    disagree about where he preached and how he was martyred. The abbey that bears his name at
+    Trier, in Germany, claims his relics and still draws pilgrims on foot.
   prayer: >-
     Saint Matthias, you followed Jesus all the way from the Jordan with no thought of a place among
     the Twelve. Pray that we may be faithful while we are overlooked, and ready when the lot falls

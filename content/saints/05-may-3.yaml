@@ -118,17 +118,17 @@
   aliases: [Vincentius Lirinensis]
   bio: >-
     After some years in what he called the storms of worldly life, Vincent became a monk and priest
-    on the island of Lérins, off Cannes. In 434, three years after the Council of Ephesus, he wrote
-    a short book under the name Peregrinus, the Pilgrim. He called it the Commonitorium, or
-    reminder, saying that he needed it because his memory was poor.
+    on the island of Lérins, off Cannes. In 434 he wrote a short book under the name Peregrinus, the
+    Pilgrim. He called it the Commonitorium, or reminder, saying that he needed it because his
+    memory was poor.
 
 
     It asks how a Christian can tell true teaching from false when all sides quote Scripture. His
-    answer is that the Bible must be read with the Church, holding to what has been believed
-    everywhere, always and by all. He then asks whether this leaves any room for progress, and
-    replies that it leaves a great deal. Doctrine grows as a child’s body grows into an adult’s,
-    becoming larger and stronger while remaining the same person. The First Vatican Council quoted
-    him, and Saint John Henry Newman took up his thought in writing on the development of doctrine.
+    answer is that the Bible must be read with the Church, holding to what all have believed,
+    everywhere and always. He then asks whether this leaves any room for progress, and replies that
+    it leaves a great deal. Doctrine grows as a child’s body grows into an adult’s, becoming larger
+    and stronger while remaining the same person. The First Vatican Council quoted him, and Saint
+    John Henry Newman took up his thought in writing on the development of doctrine.
   prayer: >-
     Saint Vincent, in your island cloister you wrote down what you feared to forget. Pray that we
     may keep whole the faith that was handed to us, and let it grow in us to its full stature. Amen.
@@ -201,12 +201,12 @@
   aliases: [Maria Maddalena de’ Pazzi, Caterina de’ Pazzi]
   celebrations: [mary_magdalene_de_pazzi_virgin]
   bio: >-
-    Caterina de’ Pazzi belonged to one of the great families of Florence. At sixteen she chose the
-    Carmel of Saint Mary of the Angels, because its nuns had the rare privilege of daily Communion.
-    She fell so ill as a novice that she made her vows from a bed carried before the altar, and for
-    forty days afterwards she was rapt in prayer each morning. The sisters took down what she said
-    in these and later ecstasies, filling several volumes. Once she rang the convent bells, calling
-    on everyone to come and love the Love who is not loved.
+    Caterina de’ Pazzi came of a great Florentine family. At sixteen she chose the Carmel of Saint
+    Mary of the Angels, because its nuns had the rare privilege of daily Communion. She fell so ill
+    as a novice that she made her vows from a bed carried before the altar, and for forty days
+    afterwards she was rapt in prayer each morning. The sisters took down what she said in these and
+    later ecstasies, filling several volumes. Once she rang the convent bells, calling on everyone
+    to come and love the Love who is not loved.
 
 
     There followed five years of dryness and temptation, in which she came close to despair and to

@@ -292,9 +292,9 @@
   aliases: [Ephraem, Ephraim the Syrian, Mar Aprem, Harp of the Holy Spirit]
   celebrations: [ephrem_the_syrian_deacon]
   bio: >-
-    Ephrem spent most of his life as a teacher and deacon at Nisibis, on the eastern frontier of the
-    Roman Empire, and lived through three Persian sieges. When the city was handed over to Persia in
-    363 he left with its other Christians and began again, a refugee of nearly sixty, at Edessa.
+    Ephrem was for many years a teacher and deacon at Nisibis, on the eastern frontier of the Roman
+    Empire, and lived through three Persian sieges. When the city was handed over to Persia in 363
+    he left with its other Christians and began again, a refugee of nearly sixty, at Edessa.
 
 
     He wrote in Syriac, a form of the language that Jesus spoke, and he did his theology in verse.

@@ -48,8 +48,8 @@
     The king had him escorted home and came to Rome the next year, where Leo cleared himself on oath
     of his enemies’ charges. When they were sentenced to death he asked that their lives be spared.
     On Christmas Day 800, in Saint Peter’s, he crowned Charlemagne emperor, an act that shaped
-    Europe for a thousand years. Yet he could refuse his protector. Although he held that the Holy
-    Spirit proceeds from the Father and the Son, he would not add the words to the Creed shared with
+    Europe for a thousand years. Yet he could refuse his protector. Although he held that the Spirit
+    proceeds from the Son as well as the Father, he would not add the words to the Creed shared with
     the East, and had the old text engraved on silver in Greek and Latin.
   prayer: >-
     Saint Leo, you begged for the lives of the men who had tried to blind you. Pray for those who

@@ -266,9 +266,9 @@
   celebrations: [irenaeus_of_lyon_bishop]
   bio: >-
     As a boy in Smyrna, Irenaeus listened to Saint Polycarp telling what he had heard from John, who
-    had seen the Lord. He became a priest far to the west, at Lyons. In 177 he was sent with a
-    letter to Rome, and on his return was chosen to succeed the bishop, who had died with many of
-    the flock in a savage persecution.
+    had seen the Lord. He became a priest far to the west, at Lyons. In 177 he was sent to Rome with
+    a letter, and came back to be chosen to succeed the bishop, who had died with many of the flock
+    in a savage persecution.
 
 
     His great work, Against Heresies, answers the Gnostics, who claimed a secret knowledge and
@@ -300,7 +300,7 @@
     Simon was a married fisherman, living at Capernaum, when his brother Andrew brought him to
     Jesus. He was usually the first of the Twelve to speak. He stepped out on the water and sank; he
     confessed that Jesus was the Christ, and moments later was rebuked for refusing to hear of the
-    cross. Jesus named him Peter, the rock on which he would build his Church, and promised him the
+    cross. Jesus named him Peter, the rock, promising to build the Church on him and to give him the
     keys of the kingdom. On the night of the arrest he three times denied knowing his master, and
     wept. The risen Lord asked him three times for his love, and gave him the flock to feed.
 

@@ -99,7 +99,7 @@
     John was a young Florentine nobleman whose brother, or close kinsman, had been murdered, and it
     was held to be his duty to take revenge. One day, Good Friday according to the tradition, he met
     the killer in a lane too narrow for escape. The man fell to the ground and spread out his arms
-    in the form of a cross. John sheathed his sword and forgave him. He went on to the church of San
+    like one crucified. John sheathed his sword and forgave him. He went on to the church of San
     Miniato, where the crucifix is said to have bowed its head to him, and asked to be received as a
     monk.
 
@@ -404,10 +404,9 @@
   aliases: [Bruno of Asti]
   bio: >-
     Bruno was born at Solero in Piedmont, studied at Bologna and became a canon of Siena. At a synod
-    in Rome in 1079 he defended the real presence of Christ in the Eucharist against Berengar of
-    Tours, and Saint Gregory VII soon made him Bishop of Segni. He advised four popes in their
-    struggle to free the Church from the control of princes, and was once imprisoned by a local
-    count for it.
+    in Rome in 1079 he defended Christ’s real presence in the Eucharist against Berengar of Tours,
+    and Saint Gregory VII soon made him Bishop of Segni. He advised four popes in their struggle to
+    free the Church from the control of princes, and was once imprisoned by a local count for it.
 
 
     Longing for quiet, he became a monk at Monte Cassino, although his people would not let him

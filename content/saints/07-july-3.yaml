@@ -144,9 +144,9 @@
     Passover, and his is the only apostle’s martyrdom recorded in Scripture.
 
 
-    Much later traditions say that he had preached in Spain and that his body was carried to
-    Galicia. A tomb found there in the ninth century became Santiago de Compostela, to which
-    pilgrims still walk in hundreds of thousands, wearing his scallop shell.
+    Much later traditions give him a mission in Spain and have his body carried to Galicia. A tomb
+    found there in the ninth century became Santiago de Compostela, to which pilgrims still walk in
+    hundreds of thousands, wearing his scallop shell.
   prayer: >-
     Saint James, you asked for a throne and accepted a cup. Pray that our ambition and our anger may
     be turned to Christ’s service, and walk beside all pilgrims until they reach the end of the

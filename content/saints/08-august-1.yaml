@@ -413,8 +413,8 @@
   celebrations: [lawrence_of_rome_deacon]
   bio: >-
     Lawrence was one of the seven deacons of Rome, who had charge of the Church’s goods and its care
-    of the poor. He was put to death in the persecution of Valerian, four days after Pope Sixtus II,
-    and buried on the road to Tivoli. So much is certain.
+    of the poor. He was martyred under the Emperor Valerian, four days after Pope Sixtus II, and
+    buried on the road to Tivoli. So much is certain.
 
 
     The rest was being told a century later by Saint Ambrose and the poet Prudentius. Ordered to

@@ -191,7 +191,7 @@
     A later account calls him an acolyte, and adds that his attackers searched his body and could
     find no trace of the Sacrament. The familiar picture of a young boy, who volunteers to take
     Communion to Christians in prison because no one will suspect a child, owes most to Cardinal
-    Wiseman’s novel Fabiola, published in 1854. He was buried in the cemetery of Callistus on the
+    Wiseman’s novel Fabiola, published in 1854. His grave was in the cemetery of Callistus on the
     Appian Way.
   prayer: >-
     Saint Tarcisius, you held the Body of the Lord to your heart and would not let go. Pray for
@@ -210,7 +210,7 @@
   celebrations: [stephen_i_of_hungary]
   bio: >-
     Vajk, son of the chief of the Magyars, was baptised as a boy with the name Stephen, and married
-    Gisela, sister of the future emperor Saint Henry. His people had until lately been the terror of
+    Gisela of Bavaria, whose brother was Saint Henry. His people had until lately been the terror of
     Europe. Succeeding his father in 997, he defeated his pagan rivals, and at about Christmas of
     the year 1000 was crowned first King of Hungary, with the blessing of Pope Sylvester II.
 
@@ -302,8 +302,8 @@
 
     She became a Christian when she was past sixty. She dressed plainly to worship among the people,
     and used the treasury to relieve the poor and to free prisoners from the mines. In her late
-    seventies, soon after Constantine had put his own son and his wife to death, she made a
-    pilgrimage to the Holy Land, and founded churches at Bethlehem and on the Mount of Olives.
+    seventies, soon after Constantine had put his own son and his wife to death, she travelled as a
+    pilgrim to Palestine, where Bethlehem and the Mount of Olives each received a church from her.
 
 
     The wood of the cross was being venerated in Jerusalem within about twenty years of her visit,
@@ -397,6 +397,5 @@
     of the third chapter. He called the name of Jesus honey in the mouth, and told those in any
     storm to look to the star and call on Mary.
   prayer: >-
-    Saint Bernard, you taught that the measure of loving God is to love him without measure. When we
-    are too busy, call us back to him; when we are tossed about, point us to Mary, the star of the
-    sea. Amen.
+    Saint Bernard, you taught that our love for God should know no measure. When we are too busy,
+    call us back to him; when we are tossed about, point us to Mary, the star of the sea. Amen.

@@ -222,8 +222,8 @@
     his rooms to clothe the poor, remarking that the walls would not catch cold. For three years he
     was archbishop of Capua, where he preached and taught children himself. Recalled to Rome as the
     popes’ theologian, he served the Holy Office, and in 1616 conveyed to Galileo the order not to
-    hold that the earth moves round the sun. His last books were on prayer and on dying well. He was
-    declared a Doctor of the Church in 1931.
+    hold that the earth moves round the sun. His last books were on prayer and on dying well. Pius
+    XI named him a Doctor of the Church in 1931.
   prayer: >-
     Saint Robert, you wrote for scholars and for children with equal care. Help us to understand
     what we believe, to explain it simply, and to listen fairly to those who disagree with us. Amen.

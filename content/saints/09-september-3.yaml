@@ -94,9 +94,9 @@
   bio: >-
     Francesco Forgione, the son of small farmers in southern Italy, entered the Capuchins at fifteen
     and was ordained in 1910. In 1916 he was sent to the remote friary of San Giovanni Rotondo,
-    where he spent the rest of his life. While he was praying before a crucifix on September 20,
-    1918, wounds like Christ’s appeared in his hands, feet and side. They remained for fifty years,
-    and embarrassed him deeply.
+    which was his home until he died. While he was praying before a crucifix on September 20, 1918,
+    wounds like Christ’s appeared in his hands, feet and side. They remained for fifty years, and
+    embarrassed him deeply.
 
 
     Pilgrims came in their thousands to his early Mass and waited days to confess to him. He spent
@@ -130,10 +130,10 @@
 
 
     He built churches, trained clergy and taught his converts a warm devotion to the Mother of God.
-    One of his books survives, a meditation on the song of the three young men in the furnace. In
-    the struggles that followed Stephen’s death, a revolt broke out against the new religion. Gerard
-    was seized at a crossing of the Danube, stoned and killed with a lance. The hill in Budapest
-    where he died bears his Hungarian name, Gellért.
+    One of his books survives, a meditation on the song from the fiery furnace in the Book of
+    Daniel. In the struggles that followed Stephen’s death, a revolt broke out against the new
+    religion. Gerard was seized at a crossing of the Danube, stoned and killed with a lance. The
+    hill in Budapest where he died bears his Hungarian name, Gellért.
   prayer: >-
     Saint Gerard, you were bound for Jerusalem and found your life’s work on the way. When our plans
     are overturned, help us to love the place and the people that God gives us instead. Pray for
@@ -295,10 +295,10 @@
   aliases: [Archangel Michael, Michaelmas]
   celebrations: [michael_gabriel_and_raphael_archangels]
   bio: >-
-    Michael’s name is a question in Hebrew: “Who is like God?” In the Book of Daniel he is the great
-    prince who stands guard over Israel. The Letter of Jude calls him an archangel and tells how,
-    disputing with the devil, he left the rebuke to the Lord. In the twelfth chapter of Revelation
-    he leads the angels who drive the dragon out of heaven.
+    Michael’s name is a question in Hebrew: “Who is like God?” The Book of Daniel calls him the
+    great prince who stands guard over Israel. The Letter of Jude calls him an archangel and tells
+    how, disputing with the devil, he left the rebuke to the Lord. In the twelfth chapter of
+    Revelation he leads the angels who drive the dragon out of heaven.
 
 
     Christians have therefore looked to him as defender of the Church and as a helper at the hour of

@@ -351,8 +351,8 @@
 
 
     Saint Geneviève had a church built over the grave. It grew into the abbey of Saint-Denis, the
-    burial place of the kings of France and the cradle of Gothic architecture. In the Middle Ages he
-    was wrongly identified with Dionysius, Saint Paul’s convert at Athens. A famous legend says that
+    resting place of French kings and the cradle of Gothic architecture. In the Middle Ages he was
+    wrongly identified with Dionysius, Saint Paul’s convert at Athens. A famous legend says that
     after his execution he picked up his head and walked with it to the place where he wished to
     lie, and that is how statues show him.
   prayer: >-

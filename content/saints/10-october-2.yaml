@@ -146,9 +146,8 @@
   bio: >-
     Most of what we know about Callistus was written by an enemy. By that account he was a slave who
     lost the money of a bank entrusted to him, ran away, and was later sentenced as a Christian to
-    the mines of Sardinia. After his release Pope Zephyrinus made him a deacon and put him in charge
-    of the Church’s cemetery on the Appian Way, which is still called the catacomb of Saint
-    Callistus.
+    the mines of Sardinia. After his release Pope Zephyrinus made him a deacon and entrusted to him
+    the Church’s cemetery on the Appian Way, which is still called the catacomb of Saint Callistus.
 
 
     In 217 the former slave was elected pope. He taught that even those guilty of adultery and other
@@ -206,17 +205,17 @@
   bio: >-
     Margaret lost her father, a Burgundian notary, when she was eight. She spent four years ill in
     bed, and she and her mother were treated as servants by the relatives who took over their home.
-    In 1671 she entered the Visitation convent at Paray-le-Monial, where she was thought humble,
-    kind and rather slow.
+    In 1671 she joined the Visitation nuns of Paray-le-Monial, where she was thought humble, kind
+    and rather slow.
 
 
     Between 1673 and 1675 Christ appeared to her and showed her his heart, burning with love for
-    humanity and meeting mostly with indifference. He asked for love in return: Communion on the
-    first Friday of the month, an hour of prayer on Thursday night in memory of his agony, and a
-    feast in honour of his Sacred Heart. Her superiors and sisters suspected delusion, but the
-    Jesuit Saint Claude La Colombière believed her. She lived to be mistress of novices and to see
-    her own community keep the feast. It was extended to the whole Church in 1856, and she was
-    canonised in 1920.
+    humanity and meeting mostly with indifference. He asked for love in return: Communion on each
+    month’s first Friday, an hour of prayer on Thursday night in memory of his agony, and a feast in
+    honour of his Sacred Heart. Her superiors and sisters suspected delusion, but the Jesuit Saint
+    Claude La Colombière believed her. She lived to be mistress of novices and to see her own
+    community keep the feast. It was extended to the whole Church in 1856, and she was canonised in
+    1920.
   prayer: >-
     Saint Margaret Mary, Jesus showed you his heart and told you how little love it receives. Ask
     him to warm our coldness, so that we may gladly watch an hour with him and come to Communion
@@ -354,8 +353,8 @@
     told new missionaries to love them as brothers and never keep them waiting at the canoes. Isaac
     Jogues was captured by Mohawks in 1642 and lost several fingers under torture. He escaped to
     France, asked to return, and was killed in 1646 at Ossernenon, in what is now New York State, as
-    was John de Lalande. René Goupil had died there four years earlier for making the sign of the
-    cross over a child.
+    was John de Lalande. René Goupil had died there four years earlier for signing a child with the
+    cross.
 
 
     In Ontario, Anthony Daniel fell at his chapel in 1648. The next year Brébeuf and Gabriel

@@ -218,10 +218,10 @@
 
     The fineness of his reasoning earned him the title of Subtle Doctor. He held that love is at the
     root of all God’s works, that each individual thing has a uniqueness of its own, and that the
-    Son of God would have become man even if Adam had never sinned. Against the common opinion of
-    the schools he defended Mary’s Immaculate Conception, arguing that Christ redeemed her in the
-    most perfect way, by preserving her from sin. The Church defined that doctrine in 1854. John
-    Paul II confirmed his title of Blessed in 1993.
+    Incarnation would have happened even without Adam’s sin. Against the common opinion of the
+    schools he defended Mary’s Immaculate Conception, arguing that Christ redeemed her in the most
+    perfect way, by preserving her from sin. The Church defined that doctrine in 1854. John Paul II
+    confirmed his title of Blessed in 1993.
   prayer: >-
     Blessed John, you saw all creation made for Christ, and his mother as the masterpiece of his
     mercy. Pray for those who study and teach theology, that hard thinking may end in greater love.
@@ -296,10 +296,10 @@
 
 
     When a monk of Constantinople taught that Christ’s humanity was absorbed in his divinity, Leo
-    set out in a letter that Jesus is one person in two complete natures. It was read at the Council
-    of Chalcedon in 451, and the bishops cried out that Peter had spoken through Leo. The next year
-    he went to meet Attila near Mantua, and the Huns turned back. He could not stop the Vandals from
-    plundering Rome in 455, but persuaded them to refrain from fire and slaughter.
+    set out in a letter that Jesus is one person in two complete natures. When it was read to the
+    council that met at Chalcedon in 451, the bishops cried out that Peter had spoken through Leo.
+    The next year he went to meet Attila near Mantua, and the Huns turned back. He could not stop
+    the Vandals from plundering Rome in 455, but persuaded them to refrain from fire and slaughter.
 
 
     Nearly a hundred of his short, lucid sermons survive. They urge almsgiving, and tell Christians

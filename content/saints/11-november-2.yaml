@@ -130,10 +130,10 @@
 
     He became archbishop of Dublin in 1162. He brought regular canons to Christ Church and shared
     their life, fed the poor at his table daily and took in homeless children. When the Normans
-    stormed the city in 1170, he went among the soldiers trying to stop the killing, and for the
-    rest of his life he was the go-between for Irish and invaders. He attended the Third Lateran
-    Council and was made papal legate. Following Henry II to Normandy on one more errand of peace,
-    he fell ill and died at Eu. Asked about a will, he said that he had not a penny in the world.
+    stormed the city in 1170, he went among the soldiers trying to stop the killing, and from then
+    on he was the go-between for Irish and invaders. He attended the Third Lateran Council and was
+    made papal legate. Following Henry II to Normandy on one more errand of peace, he fell ill and
+    died at Eu. Asked about a will, he said that he had not a penny in the world.
   prayer: >-
     Saint Laurence, you were a hostage as a child and grew up to be a maker of peace. Pray for
     Dublin, for its homeless, and for children caught in the quarrels of the powerful. Amen.

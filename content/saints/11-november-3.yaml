@@ -91,8 +91,8 @@
   bio: >-
     Clement was the third successor of Saint Peter. Irenaeus says that he had known the apostles and
     still had their preaching in his ears. In about the year 96, hearing that the Christians of
-    Corinth had deposed their presbyters, he wrote to them in the name of the Church of Rome. His
-    letter is among the oldest Christian writings outside the New Testament.
+    Corinth had deposed their presbyters, he wrote to them on behalf of the Roman Church. His letter
+    is among the oldest Christian writings outside the New Testament.
 
 
     It warns against jealousy, recalls the deaths of Peter and Paul, and explains that the apostles
@@ -364,12 +364,11 @@
   patronage: [Toulouse]
   aliases: [Sernin, Saturnin, Cernin]
   bio: >-
-    Saturninus was the first bishop of Toulouse, in the middle of the third century. An account
-    written in the fifth tells that his way to his little church led past the town’s chief temple,
-    and that its priests blamed him when their oracles fell silent. One day, as a bull was being
-    prepared for sacrifice, someone in the crowd pointed him out. Ordered to make the offering, he
-    answered that he knew only one God, and could hardly fear gods who were said to be afraid of
-    him.
+    Saturninus was the first bishop of Toulouse, in about the year 250. A fifth-century account
+    tells that his way to his little church led past the town’s chief temple, and that its priests
+    blamed him when their oracles fell silent. One day, as a bull was being prepared for sacrifice,
+    someone in the crowd pointed him out. Ordered to make the offering, he answered that he knew
+    only one God, and could hardly fear gods who were said to be afraid of him.
 
 
     He was tied by the feet to the bull, which was driven down the temple steps and through the
