@@ -1,9 +1,9 @@
 - id: 2-corinthians-comfort
   level: 2
   prompt: Why, Paul tells the Corinthians, does God console us in all our troubles?
-  answer: So that we can console others
+  answer: So that we can do so for others
   wrong:
-    - So that we may forget the past
+    - So that we may forget what is past
     - So that we never suffer again
     - So that our foes are shamed
   ref: 2 Corinthians 1:3-4

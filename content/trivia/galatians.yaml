@@ -66,12 +66,12 @@
 
 - id: galatians-lives-in-me
   level: 1
-  prompt: Paul tells the Galatians that it is no longer he who lives. How does he explain this?
-  answer: Christ lives in him
+  prompt: What does Paul tell the Galatians has come of his being crucified with the Lord?
+  answer: Christ now lives in him
   wrong:
-    - He is under sentence of death
-    - His people have disowned him
-    - His name has been changed
+    - He can no longer be tempted
+    - He no longer feels pain
+    - His preaching is at an end
   ref: Galatians 2:19-20
   keywords: [Christ liveth in me]
 
