@@ -275,7 +275,8 @@
     The reduction of a dead body to ashes by fire. The Church prefers burial, but since 1963 has
     allowed cremation unless it is chosen for reasons contrary to the faith. The ashes are to be
     laid in a sacred place; they may not be scattered, made into keepsakes or ordinarily kept at
-    home.
+    home. Since 2023 a family may ask the bishop’s leave to keep a very small part in a place that
+    mattered in the dead person’s life.
   seeAlso: [funeral-rites, columbarium, resurrection-of-the-body]
 
 - id: right-of-sanctuary

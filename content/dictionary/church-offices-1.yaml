@@ -120,7 +120,7 @@
   topic: church-offices
   definition: >-
     A senior churchman chosen by the pope to advise him and, if under eighty, to vote for his
-    successor. Most lead major dioceses or Roman departments. The rank is no further degree of holy
+    successor. Many lead major dioceses or Roman departments. The rank is no further degree of holy
     orders. Its scarlet signifies readiness to shed one’s blood for the faith.
   seeAlso: [college-of-cardinals, conclave, consistory, titular-church]
 

@@ -224,8 +224,9 @@
   topic: church-offices
   definition: >-
     A woman appointed in the early Church, chiefly in the East, to assist at the baptism of women
-    and visit those who were sick. The office died out in the Middle Ages. The Holy See has
-    commissioned several studies of its nature; Church law admits only men to holy orders.
+    and visit those who were sick. The office largely died out in the Middle Ages. Church law admits
+    only men to holy orders. A papal study commission, reporting in 2025, advised against ordaining
+    women as deacons, without calling its judgement definitive.
   seeAlso: [deacon, holy-orders, baptism]
 
 - id: subdeacon

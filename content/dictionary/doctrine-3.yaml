@@ -101,7 +101,8 @@
     A title given to Mary because she brought Christ into the world and continues to pray for those
     he redeemed. The Second Vatican Council mentioned it while insisting that her role depends
     entirely on Christ, the one mediator (Lumen Gentium 62). The fuller title “Mediatrix of all
-    graces” has never been defined, and the Holy See urges care in its use.
+    graces” has never been defined, and a doctrinal note of 2025 warned that it is easily
+    misunderstood, since God alone gives grace.
   seeAlso: [mediator, co-redemptrix, intercession-of-the-saints, lumen-gentium]
 
 - id: new-eve
@@ -373,9 +374,9 @@
   aliases: [Episcopal collegiality]
   definition: >-
     The principle that the bishops form one body, with the pope as its head, and share
-    responsibility for the whole Church, as the apostles did with Peter. The body has supreme
-    authority, exercised most solemnly in an ecumenical council, and never acts without its head.
-    Lumen Gentium set out the doctrine in 1964.
+    responsibility for the whole Church, as the apostles did with Peter. In the strict sense it is
+    at work when they all act together with him, as at an ecumenical council; synods and bishops’
+    conferences express its spirit. Lumen Gentium set out the doctrine in 1964.
   seeAlso: [college-of-bishops, papal-primacy, ecumenical-council, synodality]
 
 - id: power-of-the-keys

@@ -182,11 +182,11 @@
   topic: morals
   definition: >-
     The deliberate killing of a human being between conception and birth. The Church has always
-    taught that it is gravely wrong. Treatment urgently needed by a mother is permitted even if the
-    child’s death follows unintended. Procuring an abortion brings automatic excommunication (canon
-    1397), unless factors such as youth, grave fear or blameless ignorance of the penalty excuse.
-    Any confessor can now absolve the sin and lift the penalty, and the Church offers mercy and
-    healing to all involved.
+    taught that it is gravely wrong. Urgent treatment of a mother’s grave illness, if no direct
+    attack on the child, is permitted even when the child’s death follows unintended. In Latin law
+    procuring an abortion brings automatic excommunication (canon 1397), unless, for example, youth,
+    grave fear or blameless ignorance of the penalty excuses. Any confessor can now absolve the sin
+    and lift the penalty; mercy is offered to all involved.
   seeAlso: [sanctity-of-life, evangelium-vitae, double-effect, latae-sententiae]
 
 - id: euthanasia

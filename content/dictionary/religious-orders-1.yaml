@@ -349,9 +349,9 @@
   topic: religious-orders
   aliases: [First vows]
   definition: >-
-    Vows taken for a fixed period at the end of the novitiate and often renewed. This stage lasts
-    from three to six years and may be extended to nine. When the vows expire, the religious is free
-    to leave.
+    Vows taken for a fixed period at the end of the novitiate and often renewed. Under the Code this
+    stage lasts from three to six years and may be extended to nine; for contemplative nuns it lasts
+    at least five. When the vows expire, the religious is free to leave.
   seeAlso: [perpetual-vows, juniorate, novice]
 
 - id: perpetual-vows
@@ -388,8 +388,8 @@
   aliases: [Postulancy]
   definition: >-
     A candidate who lives with a religious community for a trial period before becoming a novice,
-    commonly for six months to a year or so. The word comes from the Latin for “to ask”, since the
-    person is asking for admission.
+    commonly for between six months and two years. The word comes from the Latin for “to ask”, since
+    the person is asking for admission.
   seeAlso: [aspirant, novice, clothing]
 
 - id: novice
@@ -456,8 +456,8 @@
   aliases: [Clausura, Papal enclosure]
   definition: >-
     The part of a religious house reserved to its members, and the rules that limit going out and
-    coming in. Every house has some enclosure. Wholly contemplative nuns keep the strictest kind,
-    called papal because the Holy See lays down its norms (canon 667).
+    coming in. Every house has some enclosure. Wholly contemplative nuns normally keep the strictest
+    kind, called papal because the Holy See lays down its norms (canon 667).
   seeAlso: [cloister, nun, contemplative-life, extern-sister]
 
 - id: exclaustration

@@ -203,7 +203,8 @@
   definition: >-
     Teaching sisters of the Irish branch of the institute that the Englishwoman Mary Ward began in
     1609 on the Jesuit model. Frances Teresa Ball established them in Dublin in the early 1820s.
-    Saint Teresa of Calcutta spent some twenty years among them.
+    Saint Teresa of Calcutta spent some twenty years among them. In 2025 they merged with the other
+    branch, the Congregation of Jesus, whose name they now formally bear.
   seeAlso: [ignatian-spirituality, ursulines, missionaries-of-charity]
 
 - id: presentation-sisters

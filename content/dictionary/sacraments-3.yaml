@@ -32,11 +32,11 @@
   topic: sacraments
   aliases: [Extreme Unction, Sacrament of the Sick]
   definition: >-
-    The sacrament for those whose health is seriously endangered by illness or old age, described in
-    James 5:14-15. A priest lays on hands and anoints the forehead and hands with blessed oil,
-    praying as he does so. It gives peace and courage, unites the sufferer to Christ’s Passion,
-    forgives sins if confession is impossible, and may restore health. It is not only for the dying,
-    and can be repeated.
+    The sacrament for those who are seriously ill or weakened by old age, described in James
+    5:14-15. A priest lays on hands and anoints the forehead and hands with blessed oil, praying as
+    he does so. It gives peace and courage, unites the sufferer to Christ’s Passion, forgives sins
+    if confession is impossible, and may restore health. It is not only for the dying, and can be
+    repeated.
   seeAlso: [oil-of-the-sick, last-rites, viaticum, sacraments-of-healing]
 
 - id: viaticum
