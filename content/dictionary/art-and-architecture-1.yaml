@@ -31,18 +31,19 @@
   term: Oratory
   topic: art-and-architecture
   definition: >-
-    In canon law, a place set aside for worship, with the ordinary’s permission, for a particular
-    community or group (canon 1223). It differs from a church, which all the faithful have a right
-    to attend. The name also belongs to the houses and churches of Saint Philip Neri’s congregation.
+    In canon law, a place of worship that serves one community, such as a convent or college, and is
+    opened by leave of the ordinary (canon 1223). It differs from a church, which all the faithful
+    have a right to attend. The name also belongs to the houses and churches of Saint Philip Neri’s
+    congregation.
   seeAlso: [chapel, oratorians, sacred-place]
 
 - id: shrine
   term: Shrine
   topic: art-and-architecture
   definition: >-
-    A church or other holy place to which many people come on pilgrimage, with the local ordinary’s
-    approval, because of a relic, image or event associated with it. It may be diocesan, national or
-    international. The word is also used for a saint’s tomb or any small place of devotion.
+    A goal of pilgrimage, usually a church, that draws people because of a relic, image or event and
+    has been recognised by the local ordinary. It may be diocesan, national or international. The
+    word is also used for a saint’s tomb or any small place of devotion.
   seeAlso: [pilgrimage, relic, lourdes, home-altar]
 
 - id: collegiate-church

@@ -31,9 +31,9 @@
   term: Altar
   topic: art-and-architecture
   definition: >-
-    The table on which the sacrifice of the cross is made present at Mass, and from which the
-    faithful are fed. It is the centre of the church and a symbol of Christ, and so is anointed,
-    kissed and incensed. A fixed altar normally has a top of natural stone.
+    The table at which Mass is celebrated, where Christ’s sacrifice becomes present and his people
+    are fed. It is the centre of the church and a symbol of Christ, and so is anointed, kissed and
+    incensed. A fixed altar normally has a top of natural stone.
   seeAlso: [mensa, mass, altar-stone, kissing-the-altar]
 
 - id: high-altar

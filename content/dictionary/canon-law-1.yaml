@@ -125,18 +125,18 @@
   term: Precept
   topic: canon-law
   definition: >-
-    An order by which a Church authority directs a particular person to do or avoid something,
-    especially to secure obedience to a law (canon 49). A penal precept adds the threat of a
-    penalty. More widely, the word means any commandment.
+    A binding command from a Church superior to a named person, often telling him or her to keep a
+    law that has been neglected (canon 49). A penal precept adds the threat of a penalty. More
+    widely, the word means any commandment.
   seeAlso: [decree, precepts-of-the-church, canonical-warning]
 
 - id: rescript
   term: Rescript
   topic: canon-law
   definition: >-
-    A written reply by which a competent authority grants a privilege, dispensation or other favour
-    that has been asked for (canon 59). It can be invalid if the request concealed essential facts
-    or gave only false reasons.
+    The document that “writes back” to a petitioner, granting what was sought from the Holy See or a
+    bishop, such as a dispensation (canon 59). It can be invalid if the request concealed essential
+    facts or gave only false reasons.
   seeAlso: [dispensation, privilege, indult]
 
 - id: privilege
@@ -152,10 +152,10 @@
   term: Dispensation
   topic: canon-law
   definition: >-
-    The relaxation of a purely ecclesiastical law in a particular case, granted by competent
-    authority for a just and reasonable cause (canons 85 and 90). A bishop may dispense from
-    fasting, for example, or from certain impediments to marriage. No one can dispense from divine
-    law.
+    Release from the duty to keep a law of the Church’s own making, given to someone who has good
+    reason to ask while the law goes on binding others (canons 85 and 90). A bishop may dispense
+    from fasting, for example, or from certain impediments to marriage. No one can dispense from
+    divine law.
   seeAlso: [impediment, indult, divine-law, epikeia]
 
 - id: indult
@@ -288,17 +288,17 @@
   topic: canon-law
   aliases: [Christifideles, Christ’s faithful]
   definition: >-
-    All who have been incorporated into Christ by baptism and so belong to the people of God (canon
-    204). The term embraces clergy and laity alike. They are equal in dignity, and each shares in
-    the Church’s mission according to his or her condition.
+    Canon law’s name for the members of the Church, whom baptism has joined to Christ and to one
+    another (canon 204). The term embraces clergy and laity alike. They are equal in dignity, and
+    each has a part of his or her own in the Church’s mission.
   seeAlso: [laity, clergy, people-of-god]
 
 - id: ecclesiastical-office
   term: Ecclesiastical office
   topic: canon-law
   definition: >-
-    A post established on a lasting basis, by divine or Church law, for a spiritual purpose (canon
-    145). Some offices, such as that of parish priest, require ordination; others, such as
+    A standing post in the service of the Church’s mission, which continues as its holders come and
+    go (canon 145). Some offices, such as that of parish priest, require ordination; others, such as
     chancellor or finance officer, are open to lay people.
   seeAlso: [ordinary-power, canonical-election, benefice]
 

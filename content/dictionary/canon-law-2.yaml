@@ -254,8 +254,8 @@
   term: Sacred place
   topic: canon-law
   definition: >-
-    A place set apart by dedication or blessing for worship or the burial of the faithful, such as a
-    church or cemetery (canon 1205). Nothing out of keeping with its holiness may be done there.
+    A church, chapel or cemetery that has been dedicated or blessed, and so withdrawn from everyday
+    use (canon 1205). Nothing out of keeping with its holiness may be done there.
   seeAlso: [dedication-of-a-church, oratory, shrine, desecration]
 
 - id: desecration
@@ -263,9 +263,9 @@
   topic: canon-law
   aliases: [Profanation]
   definition: >-
-    The violation of a holy place or thing. A church is desecrated by gravely harmful and scandalous
-    acts done in it which the local ordinary judges contrary to its holiness. Worship may not resume
-    until a penitential rite has repaired the wrong (canon 1211).
+    The violation of a holy place or thing. A church may be desecrated by an outrage committed
+    there, such as murder or sacrilege; the local ordinary decides whether this has happened.
+    Worship may not resume until a penitential rite has repaired the wrong (canon 1211).
   seeAlso: [sacrilege, sacred-place, reparation]
 
 - id: cremation
@@ -493,9 +493,9 @@
   term: Simulation of consent
   topic: canon-law
   definition: >-
-    Saying the wedding vows while excluding, by a positive act of the will, marriage itself or
-    something essential to it, such as fidelity, permanence or openness to children. It makes the
-    marriage invalid, though the law presumes that people mean what they say (canon 1101).
+    Saying the wedding vows while inwardly resolving not to be truly married, or to refuse an
+    essential such as fidelity, permanence or openness to children. It makes the marriage invalid,
+    though the law presumes that people mean what they say (canon 1101).
   seeAlso: [matrimonial-consent, goods-of-marriage, declaration-of-nullity]
 
 - id: lack-of-due-discretion

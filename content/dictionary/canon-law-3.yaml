@@ -331,18 +331,19 @@
   term: Apostasy
   topic: canon-law
   definition: >-
-    The total rejection of the Christian faith by a baptised person (canon 751). It goes beyond
-    heresy, which denies a particular truth, and is different from merely ceasing to practise. As a
-    canonical crime it carries automatic excommunication, which is lifted on repentance.
+    Abandoning Christianity altogether after baptism (canon 751). It goes beyond heresy, which
+    denies a particular truth, and is different from merely ceasing to practise. As a canonical
+    crime it carries automatic excommunication, which is lifted on repentance.
   seeAlso: [heresy, schism, excommunication]
 
 - id: schism
   term: Schism
   topic: canon-law
   definition: >-
-    The refusal to submit to the pope or to remain in communion with those subject to him (canon
-    751). It breaks the Church’s unity without necessarily denying a doctrine. People born into
-    communities that separated long ago are not charged with the sin of that separation.
+    Breaking away from the Church by rejecting the pope’s authority, or by cutting oneself off from
+    the Catholics who accept it (canon 751). It wounds her unity without necessarily denying a
+    doctrine. People born into communities that separated long ago are not charged with the sin of
+    that separation.
   seeAlso: [heresy, apostasy, east-west-schism, full-communion]
 
 - id: solicitation

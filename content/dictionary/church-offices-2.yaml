@@ -232,9 +232,9 @@
   topic: church-offices
   aliases: [Bishopric]
   definition: >-
-    A portion of God’s people, usually those living in a defined territory, entrusted to a bishop
-    with the help of his priests. It is a true local Church, in which the one Church of Christ is
-    present. It is divided into parishes, and only the supreme authority can establish one.
+    The Catholics, usually of one district, who have the same bishop as their shepherd and are
+    served by his clergy. It is a true local Church, in which the one Church of Christ is present.
+    It is divided into parishes, and only the supreme authority can establish one.
   seeAlso: [bishop, particular-church, parish, eparchy]
 
 - id: archdiocese

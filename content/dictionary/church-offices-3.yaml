@@ -118,9 +118,9 @@
   term: Parish
   topic: church-offices
   definition: >-
-    A stable community of the faithful within a diocese, entrusted by the bishop to a priest as its
-    own pastor (canon 515). It usually includes all the Catholics of a given area, whether or not
-    they have registered, and is the ordinary place of their worship, instruction and charity.
+    One of the local communities into which a diocese is divided, led by a priest whom the bishop
+    appoints (canon 515). It usually includes all the Catholics of a given area, whether or not they
+    have registered, and is the ordinary place of their worship, instruction and charity.
   seeAlso: [parish-priest, diocese, domicile, personal-parish]
 
 - id: personal-parish
@@ -185,9 +185,9 @@
   term: Chaplain
   topic: church-offices
   definition: >-
-    A priest entrusted with the continuing pastoral care of a particular group, as in a hospital,
-    prison, school, ship or regiment (canon 564). Institutions often use the word for deacons and
-    lay workers too, though canon law keeps it for priests.
+    A priest appointed to look after the people of an institution, such as a hospital, prison,
+    school, ship or regiment (canon 564). Institutions often use the word for deacons and lay
+    workers too, though canon law keeps it for priests.
   seeAlso: [military-ordinariate, chapel, priest]
 
 - id: exorcist

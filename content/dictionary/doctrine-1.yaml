@@ -14,9 +14,9 @@
   topic: doctrine
   aliases: [Holy Trinity, Blessed Trinity, Triune God]
   definition: >-
-    The central mystery of the Christian faith: there is one God in three Persons, the Father, the
-    Son and the Holy Spirit. Each is wholly God, and none is earlier or greater than another. They
-    are distinct only in their relations: the Father begets, the Son is begotten, and the Spirit
+    The truth at the heart of Christianity: there is one God in three Persons, the Father, the Son
+    and the Holy Spirit. Each is wholly God, and none is earlier or greater than another. They are
+    distinct only in their relations: the Father begets, the Son is begotten, and the Spirit
     proceeds. Reason alone could never have discovered this. It was revealed in the sending of the
     Son and the Spirit, and Christians are baptised in the threefold name (Matthew 28:19).
   seeAlso: [divine-person, god-the-father, god-the-son, holy-spirit]
@@ -446,7 +446,7 @@
   topic: doctrine
   definition: >-
     The spiritual principle that makes a human body alive and enables a person to know and to choose
-    freely. Each soul is created directly by God and does not come from the parents. Soul and body
+    freely. Parents hand on bodily life, but each soul is God’s own direct creation. Soul and body
     together form one human nature, so the body is as truly oneself as the soul is. The soul
     survives death and will be reunited with the body at the resurrection.
   seeAlso: [immortality, resurrection-of-the-body, hylomorphism, image-of-god]

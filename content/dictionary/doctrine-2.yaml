@@ -221,8 +221,8 @@
   definition: >-
     Rescue from sin and death, and entry into everlasting life with God. It is his gift, and comes
     through Jesus Christ alone. It begins in this life, can be lost by mortal sin and is complete in
-    heaven. People who through no fault of their own do not know the Gospel, yet sincerely seek God
-    and follow their conscience under grace, can also be saved through Christ.
+    heaven. Christ can also save those who are not to blame for not knowing him, when they answer
+    his grace by living up to the light that they have.
   seeAlso: [redemption, grace, universal-salvific-will, extra-ecclesiam-nulla-salus]
 
 - id: mediator
@@ -502,7 +502,7 @@
   topic: doctrine
   aliases: [Seven gifts of the Holy Spirit]
   definition: >-
-    Seven lasting dispositions that make a person quick to follow God’s promptings: wisdom,
+    Seven endowments by which the soul catches God’s guidance, as sails catch the wind: wisdom,
     understanding, counsel, fortitude, knowledge, piety and fear of the Lord. The list comes from
     Isaiah 11:2-3 in its Greek and Latin versions. They complete the virtues, and are given in
     baptism and increased in Confirmation.

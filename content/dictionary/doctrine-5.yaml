@@ -327,10 +327,11 @@
   topic: doctrine
   aliases: [Heretic]
   definition: >-
-    The stubborn denial or doubting, by a baptised person, of a truth that must be believed as
-    revealed by God (canon 751); also the false teaching itself. An honest mistake is not the sin of
-    heresy, and people brought up in other Christian communities are not charged with it. It differs
-    from apostasy, which abandons the whole faith, and schism, which breaks communion.
+    The sin of a Christian who knows that the Church teaches something as revealed by God, yet
+    persists in rejecting or wilfully doubting it (canon 751); also the false teaching itself. An
+    honest mistake is not the sin of heresy, and people brought up in other Christian communities
+    are not charged with it. It differs from apostasy, which abandons the whole faith, and schism,
+    which breaks communion.
   seeAlso: [dogma, apostasy, schism, excommunication]
 
 - id: arianism

@@ -22,8 +22,8 @@
   definition: >-
     “Outside the Church there is no salvation.” This saying, drawn from Saint Cyprian, means that
     whoever is saved is saved by Christ through his Church, and that one who knows her to be
-    necessary may not refuse her. Those who through no fault of theirs do not know this, but
-    sincerely seek God and follow conscience with his grace, can be saved (Catechism 846–848).
+    necessary may not refuse her. It does not condemn the blamelessly unaware, whom grace can save
+    as they look for God and do what they see to be right (Catechism 846–848).
   seeAlso: [salvation, invincible-ignorance, baptism-of-desire, feeneyism]
 
 - id: fides-quaerens-intellectum

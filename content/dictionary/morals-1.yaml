@@ -44,8 +44,8 @@
   definition: >-
     The surrounding features of an act: who does it, when, where, how and with what results. They
     can make it better or worse, as stealing from a poor person is worse than stealing the same sum
-    from a rich one, and can lessen or increase responsibility. They cannot make right an act that
-    is evil in itself.
+    from a rich one, and can lessen or increase responsibility. What is wrong by its very nature
+    stays wrong in any setting.
   seeAlso: [human-act, moral-object, imputability]
 
 - id: free-will
@@ -55,8 +55,7 @@
   definition: >-
     The power to choose and to act on one’s own responsibility. It belongs to our being made in
     God’s image, and makes love, merit and sin possible. Original sin weakened it without destroying
-    it, and grace heals it without forcing it. The more a person chooses what is good, the freer he
-    or she becomes.
+    it, and grace heals it without forcing it. Good choices enlarge it, while sin narrows it.
   seeAlso: [human-act, imputability, grace, determinism]
 
 - id: imputability
@@ -86,9 +85,9 @@
   topic: morals
   definition: >-
     A person’s own reasoned verdict that a particular act, past or proposed, is right or wrong. In
-    it one hears a law that comes from God and is not of one’s own making. A person must always
-    follow a certain judgement of conscience and may not be forced to act against it. Because it can
-    be mistaken, there is also a duty to form it by the truth.
+    it one hears a law that comes from God and is not of one’s own making. When its verdict is sure
+    it binds, and no one may be made to go against it. Because it can be mistaken, there is also a
+    duty to form it by the truth.
   seeAlso: [formation-of-conscience, erroneous-conscience, natural-law, examination-of-conscience]
 
 - id: erroneous-conscience
@@ -135,9 +134,9 @@
   topic: morals
   definition: >-
     A lack of knowledge that a person cannot overcome by reasonable effort, or has no cause to
-    suspect. It removes guilt for what is done as a result. The term is also applied to those who
-    through no fault of their own do not know Christ or his Church, and who can still be saved by
-    his grace.
+    suspect. It removes guilt for what is done as a result. The term is also applied to people
+    blamelessly unaware of the truth about Christ or his Church, who can still be saved by his
+    grace.
   seeAlso: [vincible-ignorance, erroneous-conscience, imputability, salvation]
 
 - id: vincible-ignorance
@@ -175,10 +174,9 @@
   topic: morals
   aliases: [Law of the Gospel, Evangelical law]
   definition: >-
-    The law of the Gospel, which fulfils the Law of Moses. It consists chiefly in the grace of the
-    Holy Spirit, given through faith in Christ, who enables us to do from love what God commands. It
-    is expressed in the Sermon on the Mount and in the commandment to love as Jesus loved (John
-    13:34).
+    The law of the Gospel, which fulfils the Law of Moses. It is above all an inner law: the Holy
+    Spirit dwelling in believers and enabling them to do from love what God commands. Its words are
+    found in the Sermon on the Mount and the commandment to love as Jesus loved (John 13:34).
   seeAlso: [sermon-on-the-mount, law-of-moses, great-commandment, grace]
 
 - id: ten-commandments

@@ -34,8 +34,8 @@
   topic: morals
   aliases: [Practical wisdom]
   definition: >-
-    The cardinal virtue of seeing what is truly good in a given situation and choosing the right way
-    to achieve it. It takes advice, judges and then acts. It guides all the other moral virtues, and
+    The cardinal virtue of sound practical judgement, which works out what ought to be done here and
+    now, and how. It takes advice, judges and then acts. It guides all the other moral virtues, and
     is quite different from timidity or cunning, since the prudent course is sometimes a bold one.
   seeAlso: [cardinal-virtues, conscience, counsel]
 
@@ -94,8 +94,8 @@
   topic: morals
   definition: >-
     The virtue that guards what is intimate in oneself and others, through decency in dress, speech,
-    looks and curiosity. Its forms vary from one culture to another, but it always expresses respect
-    for the person. The word also means freedom from showing off.
+    looks and curiosity. What counts as decent differs with time and place, but modesty always
+    expresses respect for the person. The word also means freedom from showing off.
   seeAlso: [chastity, purity-of-heart, humility, custody-of-the-senses]
 
 - id: purity-of-heart
@@ -451,8 +451,8 @@
   topic: morals
   definition: >-
     The love, respect and gratitude that children owe their parents under the fourth commandment.
-    The duty to obey ends when they are grown, but respect remains, along with the duty to help
-    parents in old age, illness, loneliness or need (Sirach 3).
+    The duty to obey ends when they are grown, but respect remains, along with the duty to look
+    after parents who can no longer manage alone (Sirach 3).
   seeAlso: [ten-commandments, family, obedience, piety]
 
 - id: virginity

@@ -46,9 +46,9 @@
   topic: morals
   aliases: [Full consent]
   definition: >-
-    Agreement of the will that is free enough to be a real personal choice, the third condition for
-    mortal sin. Force, fear, addiction, overwhelming emotion or mental illness can diminish it.
-    Unwanted thoughts and feelings, however vivid or persistent, do not amount to consent.
+    The free “yes” of the will that makes an act truly one’s own, and the third condition for mortal
+    sin. Force, fear, addiction, overwhelming emotion or mental illness can diminish it. Unwanted
+    thoughts and feelings, however vivid or persistent, do not amount to consent.
   seeAlso: [mortal-sin, full-knowledge, imputability, temptation]
 
 - id: sin-of-omission
@@ -122,10 +122,9 @@
   term: Lust
   topic: morals
   definition: >-
-    The disordered desire for sexual pleasure, sought for its own sake apart from married love and
-    its openness to life. A capital sin, it treats a person as something to be used, and can be
-    committed in the heart (Matthew 5:28). Sexual attraction itself, and feelings that come
-    unbidden, are not sinful.
+    Sexual appetite indulged without regard for the married love and new life that it is meant to
+    serve. A capital sin, it treats a person as something to be used, and can be committed in the
+    heart (Matthew 5:28). Sexual attraction itself, and feelings that come unbidden, are not sinful.
   seeAlso: [chastity, capital-sins, concupiscence, purity-of-heart]
 
 - id: anger
@@ -253,30 +252,30 @@
   term: Blasphemy
   topic: morals
   definition: >-
-    Words or deliberate thoughts of hatred, contempt or defiance towards God, and by extension
-    towards the saints or holy things. Using his name to justify crime or violence is also
-    blasphemy. It is in itself a grave sin against the second commandment. Honest complaint in
-    prayer and unwanted intrusive thoughts are quite different.
+    Insulting God, aloud or in deliberate thought, and by extension insulting the saints or holy
+    things. Using his name to justify crime or violence is also blasphemy. It is in itself a grave
+    sin against the second commandment. Honest complaint in prayer and unwanted intrusive thoughts
+    are quite different.
   seeAlso: [cursing, sacrilege, ten-commandments, divine-praises]
 
 - id: sacrilege
   term: Sacrilege
   topic: morals
   definition: >-
-    The profaning or unworthy treatment of the sacraments, or of persons, places or things
-    consecrated to God. Examples are desecrating a church and knowingly receiving Communion in
-    mortal sin. It is gravest when committed against the Eucharist, and throwing away the
-    consecrated species or keeping them for a sacrilegious purpose brings automatic excommunication.
+    The abuse of something holy, whether a sacrament or a person, building or object that has been
+    given over to God. Examples are desecrating a church and knowingly receiving Communion in mortal
+    sin. It is gravest when committed against the Eucharist, and throwing away the consecrated
+    species or keeping them for a sacrilegious purpose brings automatic excommunication.
   seeAlso: [desecration, blasphemy, simony, reserved-delicts]
 
 - id: simony
   term: Simony
   topic: morals
   definition: >-
-    The buying or selling of spiritual things, such as sacraments, blessings or Church offices. It
-    is named after Simon the magician, who offered the apostles money for the power to give the Holy
-    Spirit (Acts 8:18-20). Customary offerings for the support of the clergy are not payment, and
-    the poor may never be refused the sacraments.
+    Trading in what is holy, by putting a price on sacraments, blessings or Church offices, or by
+    paying one. It is named after Simon the magician, who offered the apostles money for the power
+    to give the Holy Spirit (Acts 8:18-20). Customary offerings for the support of the clergy are
+    not payment, and the poor may never be refused the sacraments.
   seeAlso: [sacrilege, mass-stipend, gregorian-reform]
 
 - id: idolatry
@@ -346,9 +345,9 @@
   term: Tempting God
   topic: morals
   definition: >-
-    Putting God’s goodness or power to the test, by demanding a sign as the price of belief or by
-    running a needless risk and expecting to be rescued. Jesus refused to do so when the devil urged
-    him to leap from the Temple (Matthew 4:5-7).
+    Trying to force God to prove himself, by demanding a sign as the price of belief or by running a
+    needless risk and expecting to be rescued. Jesus refused to do so when the devil urged him to
+    leap from the Temple (Matthew 4:5-7).
   seeAlso: [presumption, temptation-of-christ, virtue-of-religion]
 
 - id: cursing

@@ -33,10 +33,10 @@
   topic: morals
   aliases: [Wilful doubt]
   definition: >-
-    The deliberate refusal to hold as certain something that God has revealed and the Church
-    teaches. It is a sin against faith. It differs from involuntary doubt, the hesitation or trouble
-    that a believer may feel without choosing it, and from asking honest questions in order to
-    understand.
+    Choosing to treat a revealed truth as uncertain, while knowing that it belongs to the Church’s
+    faith. It is a sin against the first commandment. It differs from involuntary doubt, the
+    hesitation or trouble that a believer may feel without choosing it, and from asking honest
+    questions in order to understand.
   seeAlso: [faith, heresy, apostasy]
 
 - id: revenge
@@ -378,10 +378,10 @@
   term: Adultery
   topic: morals
   definition: >-
-    Sexual relations between two people of whom at least one is married to someone else. Forbidden
-    by the sixth commandment, it is a grave sin against both chastity and justice, breaking the
-    marriage promise and harming spouse and children. Jesus condemned even the deliberate desire,
-    and showed mercy to a woman caught in the act (John 8:3-11).
+    Sexual intercourse by a married person with anyone but his or her spouse, a sin in which both
+    partners share. Forbidden by the sixth commandment, it gravely offends both chastity and
+    justice, breaking the marriage promise and harming spouse and children. Jesus condemned even the
+    deliberate desire, and showed mercy to a woman caught in the act (John 8:3-11).
   seeAlso: [chastity, fornication, unity-of-marriage, divorce]
 
 - id: fornication

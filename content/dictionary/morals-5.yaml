@@ -375,8 +375,8 @@
   definition: >-
     The power to govern a community, which human society needs and which in that sense comes from
     God (Romans 13:1). The form of government and the choice of rulers are left to the people.
-    Authority is rightly used only when it seeks the common good by moral means, and then it binds
-    in conscience.
+    Rulers bind the conscience so long as their aims serve the whole community and their methods are
+    just.
   seeAlso: [common-good, civil-law, civil-disobedience, subsidiarity]
 
 - id: civil-disobedience
@@ -424,10 +424,9 @@
   aliases: [Immigration]
   definition: >-
     The movement of people from their homeland to live elsewhere. The Church teaches that people
-    have a right to find a decent life at home, and to emigrate when they cannot. Richer nations
-    should welcome them as far as they are able, and may regulate entry for the common good.
-    Migrants keep their dignity whatever their legal status, and owe respect to their new country’s
-    laws.
+    have a right to find a decent life at home, and to emigrate when they cannot. Wealthy countries
+    should be generous in making room for them, and may regulate entry for the common good. Migrants
+    keep their dignity whatever their legal status, and owe respect to their new country’s laws.
   seeAlso: [hospitality, solidarity, human-rights, flight-into-egypt]
 
 - id: disarmament

@@ -2,8 +2,8 @@
   term: Consecrated life
   topic: religious-orders
   definition: >-
-    A stable way of life, recognised by the Church, in which men and women give themselves wholly to
-    God by professing chastity, poverty and obedience (canon 573). It deepens the consecration of
+    A lasting state, recognised by the Church, in which men and women give themselves wholly to God
+    by professing chastity, poverty and obedience (canon 573). It deepens the consecration of
     baptism and is a sign of the life to come. Its forms include religious and secular institutes
     and the life of hermits, and consecrated virgins are counted with them.
   seeAlso: [evangelical-counsels, religious-life, secular-institute, consecrated-virgin]
@@ -272,10 +272,10 @@
   term: Vow
   topic: religious-orders
   definition: >-
-    A deliberate and free promise made to God of something good, possible and better than its
-    alternative (canon 1191). It is public if a superior accepts it in the Church’s name, and
-    otherwise private. A parish priest can dispense his parishioners from private vows for a just
-    reason.
+    A promise to God by which a person knowingly and willingly binds himself or herself to some
+    better course that is within reach (canon 1191). It is public if a superior accepts it in the
+    Church’s name, and otherwise private. A parish priest can dispense his parishioners from private
+    vows for a just reason.
   seeAlso: [oath, religious-profession, dispensation, virtue-of-religion]
 
 - id: vow-of-poverty
@@ -300,9 +300,9 @@
   term: Vow of obedience
   topic: religious-orders
   definition: >-
-    The vow by which a religious follows Christ’s obedience to the Father, submitting to lawful
-    superiors when they command according to the constitutions (canon 601). It covers such matters
-    as where one lives and works, and can never require anything sinful.
+    The vow by which a religious follows Christ’s obedience to the Father, accepting the decisions
+    of superiors within the limits that the institute’s own law sets (canon 601). It covers such
+    matters as where one lives and works, and can never require anything sinful.
   seeAlso: [evangelical-counsels, obedience, constitutions]
 
 - id: stability
@@ -368,9 +368,9 @@
   term: Religious profession
   topic: religious-orders
   definition: >-
-    The act by which a person publicly vows poverty, chastity and obedience, is consecrated to God
-    and becomes a member of a religious institute (canon 654). It usually takes place during Mass,
-    and is made first for a time and later for life.
+    The public taking of the vows of poverty, chastity and obedience, after which a novice belongs
+    to God and to the community as a religious (canon 654). It usually takes place during Mass, and
+    is made first for a time and later for life.
   seeAlso: [vow, temporary-vows, perpetual-vows, evangelical-counsels]
 
 - id: aspirant

@@ -3,11 +3,11 @@
   topic: sacraments
   aliases: [Seven sacraments]
   definition: >-
-    A visible sign, instituted by Christ and entrusted to the Church, that gives the grace it
-    signifies. There are seven: Baptism, Confirmation, the Eucharist, Penance, the Anointing of the
-    Sick, Holy Orders and Matrimony. Christ himself acts in them, so their power does not depend on
-    the minister’s holiness, though their fruit does depend on the faith and readiness of the person
-    who receives them.
+    A visible sign that Christ instituted for his Church, and that gives the grace it signifies.
+    There are seven: Baptism, Confirmation, the Eucharist, Penance, the Anointing of the Sick, Holy
+    Orders and Matrimony. Christ himself acts in them, so their power does not depend on the
+    minister’s holiness, though their fruit does depend on the faith and readiness of the person who
+    receives them.
   seeAlso: [grace, matter-and-form, ex-opere-operato, sacramental]
 
 - id: sacraments-of-initiation
@@ -15,10 +15,10 @@
   topic: sacraments
   aliases: [Christian initiation]
   definition: >-
-    Baptism, Confirmation and the Eucharist, which together lay the foundation of Christian life: a
-    person is born anew, strengthened and fed. Adults normally receive all three in one celebration,
-    as do infants in the Eastern tradition. For children in the Latin Church they are spread over
-    several years.
+    Baptism, Confirmation and the Eucharist, which together make someone fully a member of the
+    Church: a person is born anew, strengthened and fed. Adults normally receive all three in one
+    celebration, as do infants in the Eastern tradition. For children in the Latin Church they are
+    spread over several years.
   seeAlso: [baptism, confirmation, eucharist, order-of-christian-initiation-of-adults]
 
 - id: sacraments-of-healing
@@ -35,9 +35,9 @@
   topic: sacraments
   aliases: [Sacraments of service, Sacraments of vocation]
   definition: >-
-    The Catechism’s name for Holy Orders and Matrimony. Each gives a particular mission for building
-    up the people of God, and is directed to the salvation of others. Those who receive them grow
-    holy by serving their flock or their spouse and family.
+    The Catechism’s name for Holy Orders and Matrimony. Each is received for the sake of other
+    people, and gives a task in the Church. Those who receive them grow holy by serving their flock
+    or their spouse and family.
   seeAlso: [holy-orders, matrimony, vocation]
 
 - id: matter-and-form
@@ -205,9 +205,9 @@
   definition: >-
     The first sacrament and the door to the others, given by washing with water in the name of the
     Father, the Son and the Holy Spirit. It forgives original sin and all personal sins, makes a
-    person a child of God and a member of Christ and his Church, and can never be repeated. It is
-    necessary for salvation for those who have heard the Gospel and can ask for it, though God is
-    not limited by his sacraments.
+    person a child of God and a member of Christ and his Church, and can never be repeated. Christ
+    made it necessary for salvation, so no one who knows this may refuse it, though God can save in
+    other ways those who never have the chance.
   seeAlso: [original-sin, infant-baptism, baptism-of-desire, sacramental-character]
 
 - id: infant-baptism
@@ -235,9 +235,9 @@
   topic: sacraments
   definition: >-
     The saving grace given to someone who longs for baptism, with repentance and love, but dies
-    without it, as a catechumen might. The desire can be implicit: people who through no fault of
-    their own do not know the Gospel, yet by grace seek the truth and do God’s will as they
-    understand it, can be saved.
+    without it, as a catechumen might. The desire can be implicit: someone who has never really
+    heard of Christ, but is led by grace to live honestly before God, would have wanted baptism had
+    he known of it, and can be saved.
   seeAlso: [baptism, baptism-of-blood, invincible-ignorance, universal-salvific-will]
 
 - id: conditional-baptism
@@ -465,7 +465,7 @@
   topic: sacraments
   aliases: [Confirmandi]
   definition: >-
-    A person about to be confirmed. He or she must be baptised and, outside danger of death, if old
-    enough to reason, must be suitably instructed, rightly disposed and able to renew the baptismal
-    promises. A sponsor, ideally the baptismal godparent, presents the candidate.
+    A person about to be confirmed. He or she must be baptised and, outside danger of death, if past
+    early childhood, must have been prepared, be in a state of grace and be ready to profess the
+    faith again. A sponsor, ideally the baptismal godparent, presents the candidate.
   seeAlso: [confirmation, godparent, baptismal-promises]

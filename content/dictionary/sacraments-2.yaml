@@ -311,9 +311,9 @@
   term: Contrition
   topic: sacraments
   definition: >-
-    Sorrow for sin and rejection of it, with the resolve not to sin again. It is the penitent’s most
-    important act, without which there is no forgiveness. It lies in the will and need not be
-    strongly felt. It is called perfect or imperfect according to its motive.
+    Being truly sorry for one’s sins, turning from them and meaning to give them up. It is the
+    penitent’s most important act, without which there is no forgiveness. It lies in the will and
+    need not be strongly felt. It is called perfect or imperfect according to its motive.
   seeAlso: [perfect-contrition, attrition, act-of-contrition, purpose-of-amendment]
 
 - id: perfect-contrition
@@ -321,8 +321,8 @@
   topic: sacraments
   definition: >-
     Sorrow for sin that springs from love of God above all things. The word “perfect” describes its
-    motive, whatever the strength of feeling. It obtains forgiveness even of mortal sins when it
-    includes the firm intention of going to confession as soon as possible (Catechism 1452).
+    motive, whatever the strength of feeling. Through it God pardons even mortal sins straight away,
+    provided that the person really means to confess them at the first opportunity (Catechism 1452).
   seeAlso: [contrition, attrition, act-of-contrition, mortal-sin]
 
 - id: attrition
@@ -388,10 +388,9 @@
   topic: sacraments
   aliases: [Sacramental seal, Seal of the confessional]
   definition: >-
-    The absolute duty of a priest never to betray a penitent, by word or in any other way, for any
-    reason, even to save his life or obey a civil law (canon 983). A confessor who directly breaks
-    it incurs automatic excommunication. Interpreters and anyone who overhears are also bound to
-    secrecy.
+    The absolute duty of a priest never to reveal or even hint at what a penitent has confessed, not
+    even to save his life or obey a civil law (canon 983). A confessor who directly breaks it incurs
+    automatic excommunication. Interpreters and anyone who overhears are also bound to secrecy.
   seeAlso: [confessor, sacrament-of-penance, internal-forum, latae-sententiae]
 
 - id: examination-of-conscience
@@ -449,10 +448,10 @@
   term: Temporal punishment
   topic: sacraments
   definition: >-
-    The consequence of sin that can remain after its guilt is forgiven: a disordered attachment to
-    created things, which needs purifying in this life or in purgatory. It follows from the nature
-    of sin and is no act of revenge by God. Prayer, charity, patient suffering and indulgences help
-    to remove it.
+    The consequence of sin that can remain after its guilt is forgiven: the heart’s lingering hold
+    on what it wrongly loved, which must be loosened before or after death. It is damage that sin
+    itself does, and no act of revenge by God. Prayer, charity, patient suffering and indulgences
+    help to remove it.
   seeAlso: [purgatory, indulgence, satisfaction]
 
 - id: indulgence

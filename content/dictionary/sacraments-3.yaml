@@ -185,9 +185,9 @@
   topic: sacraments
   aliases: [Marriage vows, Wedding vows]
   definition: >-
-    The free act of will by which a man and a woman give and accept each other in marriage,
-    expressed in their vows. It is what makes the marriage, and no one else can supply it (canon
-    1057). If it is forced, feigned or beyond a person’s capacity, no marriage comes into being.
+    The free decision of bride and groom to belong to each other for life, expressed in their vows.
+    The marriage comes into being through it, and neither parents nor priest can give it for them
+    (canon 1057). If it is forced, feigned or beyond a person’s capacity, there is no marriage.
   seeAlso: [matrimony, simulation-of-consent, force-and-fear, declaration-of-nullity]
 
 - id: marriage-bond
@@ -311,8 +311,8 @@
   topic: sacraments
   aliases: [Sacramentals]
   definition: >-
-    A sacred sign established by the Church, such as a blessing, holy water or ashes, that disposes
-    people to receive grace and makes the occasions of life holy. Unlike the sacraments, which come
+    A sacred sign established by the Church, such as a blessing, holy water or ashes, that opens the
+    heart to grace and brings God’s blessing into everyday life. Unlike the sacraments, which come
     from Christ and confer grace of themselves, sacramentals work through the Church’s prayer and
     the user’s faith. They are not charms.
   seeAlso: [sacrament, blessing, holy-water, superstition]
@@ -349,10 +349,10 @@
   topic: sacraments
   aliases: [Major exorcism]
   definition: >-
-    The Church’s public prayer, in Christ’s name, that someone be protected from the devil or freed
-    from his power. The solemn or major form, for cases of possession, may be performed only by a
-    priest with the local ordinary’s express permission (canon 1172), after care has been taken to
-    rule out illness.
+    A rite in which the Church uses the authority given her by Christ to drive away the devil or
+    break his hold on someone. The solemn or major form, for cases of possession, may be performed
+    only by a priest with the local ordinary’s express permission (canon 1172), after care has been
+    taken to rule out illness.
   seeAlso: [exorcist, demonic-possession, minor-exorcism, deliverance-prayer]
 
 - id: minor-exorcism

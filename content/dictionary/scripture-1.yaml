@@ -373,9 +373,9 @@
   term: Analogy of faith
   topic: scripture
   definition: >-
-    The harmony of all revealed truths with one another, taken as a rule for reading Scripture.
-    Since God does not contradict himself, no passage is rightly understood in a way that conflicts
-    with the rest of the faith. The phrase comes from Romans 12:6.
+    The way in which everything that God has revealed fits together, taken as a rule for reading
+    Scripture. Since God does not contradict himself, no passage is rightly understood in a way that
+    conflicts with the rest of the faith. The phrase comes from Romans 12:6.
   seeAlso: [exegesis, deposit-of-faith, hierarchy-of-truths]
 
 - id: biblical-fundamentalism
