@@ -206,8 +206,8 @@
   topic: art-and-architecture
   definition: >-
     The place in a medieval monastery where books were copied and decorated by hand. Through such
-    work the Bible, the writings of the Fathers and most surviving Latin literature were handed down
-    until the invention of printing.
+    work Scripture, the Fathers and most surviving Latin literature were handed down until the
+    invention of printing.
   seeAlso: [illuminated-manuscript, monastery, codex]
 
 - id: saint-peters-basilica

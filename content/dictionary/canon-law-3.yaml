@@ -313,8 +313,8 @@
   topic: canon-law
   definition: >-
     The lifting of a canonical penalty by competent authority. Most can be remitted by the bishop,
-    and some by a confessor, while a few are reserved to the Holy See. In danger of death any priest
-    can absolve from every censure (canon 976).
+    and some by a confessor, while a few are reserved to the Holy See. Someone in danger of death
+    can be freed from every censure by any priest (canon 976).
   seeAlso: [censure, apostolic-penitentiary, canon-penitentiary]
 
 - id: prescription

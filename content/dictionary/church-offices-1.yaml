@@ -33,8 +33,8 @@
   topic: church-offices
   aliases: [Holy Father, Roman Pontiff, Supreme Pontiff, Bishop of Rome]
   definition: >-
-    The Bishop of Rome, successor of Saint Peter, head of the College of Bishops and shepherd of the
-    whole Church. He is the visible source of her unity and has full, supreme and universal
+    The Bishop of Rome, who is Saint Peter’s successor, head of the College of Bishops and shepherd
+    of the whole Church. He is the visible source of her unity and has full, supreme and universal
     authority in her (canon 331). Elected by the cardinals, he serves until death or resignation.
     The name comes from an affectionate word for father.
   seeAlso: [papal-primacy, infallibility, conclave, holy-see]

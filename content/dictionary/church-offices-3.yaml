@@ -214,9 +214,10 @@
   term: Permanent deacon
   topic: church-offices
   definition: >-
-    A deacon ordained to serve in that order for life, a practice restored in the Latin Church after
-    the Second Vatican Council. A married candidate must be at least thirty-five and have his wife’s
-    consent; a single one must be twenty-five and remain celibate. Many keep their ordinary jobs.
+    A deacon ordained to serve in that order for life, a practice that the Latin Church restored
+    following the Second Vatican Council. A married candidate must be at least thirty-five and have
+    his wife’s consent; a single one must be twenty-five and remain celibate. Many keep their
+    ordinary jobs.
   seeAlso: [deacon, transitional-deacon, clerical-celibacy]
 
 - id: deaconess

@@ -316,8 +316,8 @@
   topic: councils
   aliases: [Lateran II]
   definition: >-
-    The tenth ecumenical council, held by Innocent II in 1139 to repair the schism caused by the
-    antipope Anacletus II. It declared that marriages attempted by clergy in major orders or by
+    The tenth ecumenical council, held by Innocent II in 1139 to restore unity after the rival
+    papacy of Anacletus II. It declared that marriages attempted by clergy in major orders or by
     professed religious were invalid, and condemned usury and tournaments.
   seeAlso: [clerical-celibacy, antipope, usury]
 
@@ -359,9 +359,8 @@
   aliases: [Lyon II, Second Council of Lyons]
   definition: >-
     The fourteenth ecumenical council, called by Blessed Gregory X in 1274. It proclaimed a reunion
-    with the Greek Church that soon collapsed, taught the procession of the Holy Spirit from the
-    Father and the Son, and established the conclave. Saint Thomas Aquinas died on his way there,
-    and Saint Bonaventure during it.
+    with the Greek Church that soon collapsed, defined the doctrine of the Filioque, and established
+    the conclave. Saint Thomas Aquinas died on his way there, and Saint Bonaventure during it.
   seeAlso: [filioque, conclave, east-west-schism, council-of-florence]
 
 - id: council-of-vienne

@@ -358,10 +358,10 @@
   term: Three Chapters
   topic: councils
   definition: >-
-    The person and works of Theodore of Mopsuestia, certain writings of Theodoret of Cyrus and a
-    letter of Ibas of Edessa, condemned as Nestorian by the Emperor Justinian and by the council of
-    553. Many in the West thought this a betrayal of Chalcedon, and a schism in northern Italy
-    lasted until about 700.
+    Theodore of Mopsuestia and his books, certain writings of Theodoret of Cyrus and a letter of
+    Ibas of Edessa, condemned as Nestorian by the Emperor Justinian and by the council of 553. Many
+    in the West thought this a betrayal of Chalcedon, and a schism in northern Italy lasted until
+    about 700.
   seeAlso: [second-council-of-constantinople, nestorianism, council-of-chalcedon]
 
 - id: roman-catechism

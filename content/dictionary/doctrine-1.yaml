@@ -131,9 +131,9 @@
   term: Spiration
   topic: doctrine
   definition: >-
-    The eternal “breathing forth” by which the Holy Spirit proceeds from the Father and the Son as
-    from a single source. Theologians use the word to distinguish the Spirit’s origin from that of
-    the Son, which is called generation, and commonly explain it as a procession of love.
+    The eternal “breathing forth” of the Holy Spirit by the Father and the Son, who are together his
+    single source. Theologians use the word to distinguish the Spirit’s origin from that of the Son,
+    which is called generation, and commonly explain it as a procession of love.
   seeAlso: [divine-processions, holy-spirit, filioque]
 
 - id: omnipotence

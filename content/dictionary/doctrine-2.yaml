@@ -74,9 +74,9 @@
   term: Hypostatic union
   topic: doctrine
   definition: >-
-    The union of the divine and human natures in the one Person (in Greek, hypostasis) of God the
-    Son. Each nature stays complete and unmixed, so that Jesus has a human mind and will as well as
-    the divine, and yet is a single someone. The Councils of Ephesus and Chalcedon taught the
+    The joining of two natures, divine and human, in the single Person (in Greek, hypostasis) of God
+    the Son. Each nature stays complete and unmixed, so that Jesus has a human mind and will as well
+    as the divine, and yet is a single someone. The Councils of Ephesus and Chalcedon taught the
     doctrine in 431 and 451.
   seeAlso: [incarnation, chalcedonian-definition, nature, communication-of-idioms]
 
@@ -481,9 +481,9 @@
   topic: doctrine
   aliases: [Indwelling of the Holy Spirit]
   definition: >-
-    The presence of the Father, the Son and the Holy Spirit in a person who is in the state of
-    grace. God is in all things as their creator, but here he is present as a friend, to be known
-    and loved. Jesus promised it at the Last Supper (John 14:23).
+    The presence of the Father, the Son and the Holy Spirit in everyone who lives in grace. God is
+    in all things as their creator, but here he is present as a friend, to be known and loved. Jesus
+    promised it at the Last Supper (John 14:23).
   seeAlso: [sanctifying-grace, omnipresence, interior-life]
 
 - id: charism

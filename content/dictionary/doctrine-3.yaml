@@ -67,10 +67,10 @@
   topic: doctrine
   aliases: [Ever-Virgin, Aeiparthenos]
   definition: >-
-    The dogma that Mary was a virgin before, during and after the birth of Jesus, and had no other
-    children. The Church understands the brothers and sisters of Jesus in the Gospels to be close
-    relatives, following biblical usage. The Second Council of Constantinople called her ever-virgin
-    in 553.
+    The dogma that Mary remained a virgin in conceiving Jesus, in giving him birth and ever
+    afterwards, and had no other children. The Church understands the brothers and sisters of Jesus
+    in the Gospels to be close relatives, following biblical usage. The Second Council of
+    Constantinople called her ever-virgin in 553.
   seeAlso: [virgin-birth, brothers-of-the-lord, blessed-virgin-mary]
 
 - id: assumption
@@ -130,8 +130,8 @@
   topic: doctrine
   definition: >-
     Anyone who is with God in heaven, and especially one whom the Church has recognised as such and
-    proposes as an example and intercessor. The canonised are only a small part of the whole number.
-    In the New Testament all Christians are called saints, because baptism has made them holy.
+    proposes as an example and intercessor. Far more are in heaven than have ever been canonised. In
+    the New Testament all Christians are called saints, because baptism has made them holy.
   seeAlso: [canonisation, communion-of-saints, all-saints-day, intercession-of-the-saints]
 
 - id: communion-of-saints
@@ -362,8 +362,8 @@
   topic: doctrine
   aliases: [Petrine primacy, Primacy of Peter]
   definition: >-
-    The full and supreme authority that the Bishop of Rome, as successor of Saint Peter, holds over
-    the whole Church, in the service of her unity. It rests on Christ’s words to Peter (Matthew
+    The full and supreme authority that Saint Peter’s successor, the Bishop of Rome, holds over the
+    whole Church, in the service of her unity. It rests on Christ’s words to Peter (Matthew
     16:18-19; John 21:15-17) and was defined in 1870. It supports the authority of each bishop, who
     is a true pastor of his own diocese.
   seeAlso: [pope, pastor-aeternus, collegiality, power-of-the-keys]

@@ -167,9 +167,9 @@
   aliases: [Niceno-Constantinopolitan Creed]
   definition: >-
     The creed ordinarily said at Mass on Sundays and solemnities. It comes from the Councils of
-    Nicaea (325) and Constantinople (381), which affirmed the full divinity of the Son and of the
-    Holy Spirit. Catholics, Orthodox and many Protestants share it, apart from the Western addition
-    known as the Filioque.
+    Nicaea (325) and Constantinople (381), which affirmed that the Son and the Holy Spirit are fully
+    God. Catholics, Orthodox and many Protestants share it, apart from the Western addition known as
+    the Filioque.
   seeAlso: [first-council-of-nicaea, first-council-of-constantinople, consubstantial, filioque]
 
 - id: athanasian-creed
@@ -244,9 +244,9 @@
   term: Baltimore Catechism
   topic: doctrine
   definition: >-
-    The question-and-answer catechism published in 1885 at the direction of the Third Plenary
-    Council of Baltimore. In graded editions, and revised in 1941, it was the standard text for
-    Catholic children in the United States until the 1960s.
+    The question-and-answer catechism published in 1885 on the orders of the American bishops, who
+    had met in council at Baltimore the year before. In graded editions, and revised in 1941, it was
+    the standard text for Catholic children in the United States until the 1960s.
   seeAlso: [catechism, councils-of-baltimore, catechism-of-the-catholic-church]
 
 - id: fathers-of-the-church
@@ -303,10 +303,10 @@
   term: Death
   topic: doctrine
   definition: >-
-    The end of earthly life, when the soul is separated from the body and the time for accepting or
-    refusing God’s grace is over. Though bodily nature is mortal, Scripture teaches that death
-    entered human history through sin. Christ has changed it by dying and rising, so that for those
-    who die in him it is the way to the Father.
+    The end of earthly life, when soul and body are parted and the time for accepting or refusing
+    God’s grace is over. Though bodily nature is mortal, Scripture teaches that death entered human
+    history through sin. Christ has changed it by dying and rising, so that for those who die in him
+    it is the way to the Father.
   seeAlso: [particular-judgement, resurrection-of-the-body, last-rites, funeral-rites]
 
 - id: particular-judgement

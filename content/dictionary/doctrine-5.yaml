@@ -3,9 +3,9 @@
   topic: doctrine
   aliases: [Patrology]
   definition: >-
-    The study of the Fathers of the Church and other early Christian writers, chiefly those who
-    wrote in Greek, Latin and Syriac. Where the two words are distinguished, patristics deals with
-    their thought and patrology with their lives and the history of their writings.
+    The branch of learning devoted to the Church Fathers and other early Christian writers, chiefly
+    those who wrote in Greek, Latin and Syriac. Where the two words are distinguished, patristics
+    deals with their thought and patrology with their lives and the history of their writings.
   seeAlso: [fathers-of-the-church, apostolic-fathers, ressourcement]
 
 - id: apologetics
@@ -83,8 +83,8 @@
   definition: >-
     The mainly Franciscan school of thought that follows Blessed John Duns Scotus (died 1308). It
     emphasises love, the freedom of the will and the uniqueness of each individual thing. Scotus
-    held that the Son would have become man even if Adam had not sinned, and gave the classic
-    defence of the Immaculate Conception.
+    held that God willed the Incarnation for its own sake, whether or not Adam sinned, and gave the
+    classic defence of the Immaculate Conception.
   seeAlso: [scholasticism, thomism, immaculate-conception, franciscans]
 
 - id: molinism
@@ -122,8 +122,9 @@
   topic: doctrine
   definition: >-
     An argument for God’s existence from the very idea of God, first put by Saint Anselm in about
-    1078. God is that than which nothing greater can be conceived, and such a being cannot exist in
-    thought alone. Saint Thomas Aquinas did not accept it, and philosophers still debate it.
+    1078. By “God” we mean a being so great that no greater is conceivable, and such a being cannot
+    exist in thought alone. Saint Thomas Aquinas did not accept it, and philosophers still debate
+    it.
   seeAlso: [five-ways, natural-theology, fides-quaerens-intellectum]
 
 - id: analogy-of-being

@@ -136,9 +136,9 @@
   topic: doctrine
   aliases: [Religious indifferentism]
   definition: >-
-    The opinion that one religion is as good as another, or that religion does not matter. The
-    Church rejects it because everyone has a duty to seek the truth, which God has revealed in
-    Christ. Respect for other believers and defence of their freedom do not imply it.
+    The opinion that all religions are of equal worth, or that religion does not matter. The Church
+    rejects it because everyone has a duty to seek the truth, which God has revealed in Christ.
+    Respect for other believers and defence of their freedom do not imply it.
   seeAlso: [relativism, religious-freedom, dominus-iesus]
 
 - id: fideism
@@ -388,9 +388,9 @@
   topic: doctrine
   definition: >-
     A German theory that reduced the pope’s authority in favour of bishops and general councils. It
-    was published in 1763 under the pen name Febronius by Johann Nikolaus von Hontheim, auxiliary
-    bishop of Trier, who hoped that it would help reunion with Protestants. Clement XIII condemned
-    his book the next year.
+    was published in 1763 under the pen name Febronius by an auxiliary bishop of Trier, Johann
+    Nikolaus von Hontheim, who hoped that it would help reunion with Protestants. Clement XIII
+    condemned his book the next year.
   seeAlso: [gallicanism, josephinism, papal-primacy]
 
 - id: josephinism

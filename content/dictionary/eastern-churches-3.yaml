@@ -131,10 +131,10 @@
   term: Dormition
   topic: eastern-churches
   definition: >-
-    The “falling asleep” of the Mother of God, kept in the East on August 15, in the Byzantine Rite
-    after a fortnight’s fast. It celebrates the same mystery as the Assumption, dwelling on her
-    peaceful death before she was raised to glory. Its icon shows the apostles round her bier and
-    Christ holding her soul like an infant.
+    The feast of Mary’s “falling asleep”, kept in the East on August 15, in the Byzantine Rite after
+    a fortnight’s fast. It celebrates the same mystery as the Assumption, dwelling on her peaceful
+    death before she was raised to glory. Its icon shows the apostles round her bier and Christ
+    holding her soul like an infant.
   seeAlso: [assumption, twelve-great-feasts, paraklesis]
 
 - id: protection-of-the-mother-of-god

@@ -59,8 +59,8 @@
   topic: latin-phrases
   definition: >-
     “I will go in to the altar of God.” A verse of Psalm 43 (42 in the Vulgate), with which the
-    priest begins the prayers at the foot of the altar in the older form of Mass. The server’s reply
-    speaks of God who gives joy to one’s youth.
+    priest begins his preparation below the altar steps in the older form of Mass. The server’s
+    reply speaks of God who gives joy to one’s youth.
   seeAlso: [prayers-at-the-foot-of-the-altar, traditional-latin-mass, altar-server]
 
 - id: benedicamus-domino
@@ -373,10 +373,10 @@
   term: Ex cathedra
   topic: latin-phrases
   definition: >-
-    “From the chair.” Said of the Pope when, as shepherd and teacher of all Christians, he defines a
-    doctrine of faith or morals to be held by the whole Church. The First Vatican Council taught
-    that such definitions are infallible. They are rare; the Immaculate Conception in 1854 and the
-    Assumption in 1950 are the clearest examples.
+    “From the chair.” Said of the Pope when he uses his full authority as universal pastor to settle
+    a question of faith or morals finally, binding the whole Church. The First Vatican Council
+    taught that such definitions are infallible. They are rare; the Immaculate Conception in 1854
+    and the Assumption in 1950 are the clearest examples.
   seeAlso: [infallibility, pastor-aeternus, dogma, cathedra]
 
 - id: ex-opere-operato

@@ -268,9 +268,9 @@
   topic: latin-phrases
   aliases: [Servant of the servants of God]
   definition: >-
-    “Servant of the servants of God.” A title of the Pope, made customary by Saint Gregory the Great
-    and placed after the Pope’s name at the head of his most solemn documents. It recalls Christ’s
-    teaching that whoever would be first must be the servant of all.
+    “Servant of the servants of God.” This papal title was made customary by Saint Gregory the Great
+    and is placed after the Pope’s name at the head of his most solemn documents. It recalls
+    Christ’s teaching that whoever would be first must be the servant of all.
   seeAlso: [pope, papal-bull, vicar-of-christ]
 
 - id: pontifex-maximus

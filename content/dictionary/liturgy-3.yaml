@@ -130,7 +130,7 @@
   definition: >-
     The blessing of the people with the Blessed Sacrament at the close of a period of adoration.
     After a hymn such as the Tantum Ergo, incensing and a prayer, a priest or deacon wearing the
-    humeral veil silently makes the sign of the cross with the monstrance or ciborium.
+    humeral veil silently traces a cross over them with the monstrance or ciborium.
   seeAlso: [exposition, monstrance, tantum-ergo, divine-praises]
 
 - id: exposition

@@ -163,19 +163,18 @@
   topic: liturgy
   aliases: [Improperia]
   definition: >-
-    Chants sung during the veneration of the Cross on Good Friday, in which Christ sets God’s
-    kindnesses in the Exodus beside the sufferings of his Passion. The Church hears them as
-    addressed to her own sinful members; they are not to be understood as an accusation against the
-    Jewish people.
+    Chants sung on Good Friday while the Cross is venerated, in which Christ sets God’s kindnesses
+    in the Exodus beside the sufferings of his Passion. The Church hears them as addressed to her
+    own sinful members; they are not to be understood as an accusation against the Jewish people.
   seeAlso: [veneration-of-the-cross, trisagion, nostra-aetate]
 
 - id: tenebrae
   term: Tenebrae
   topic: liturgy
   definition: >-
-    The traditional name, Latin for darkness, of Matins and Lauds on the last three days of Holy
-    Week. Psalms and passages from Lamentations are chanted while candles are put out one by one,
-    and a loud noise ends the service. Many churches keep an adapted form.
+    The traditional name, Latin for darkness, of Matins and Lauds on Holy Thursday, Good Friday and
+    Holy Saturday. Psalms and passages from Lamentations are chanted while candles are put out one
+    by one, and a loud noise ends the service. Many churches keep an adapted form.
   seeAlso: [tenebrae-hearse, lamentations, office-of-readings, holy-week]
 
 - id: holy-saturday
@@ -234,9 +233,9 @@
   topic: liturgy
   aliases: [Easter Time, Easter season, Paschaltide]
   definition: >-
-    The fifty days from Easter Sunday to Pentecost, kept as one long feast. The paschal candle
-    stands lit in the sanctuary, the Acts of the Apostles is read at Mass, and the Regina Caeli
-    replaces the Angelus. The season’s colour is white.
+    The season of fifty days that opens on Easter Sunday and closes at Pentecost, kept as one long
+    feast. The paschal candle stands lit in the sanctuary, the Acts of the Apostles is read at Mass,
+    and the Regina Caeli replaces the Angelus. The season’s colour is white.
   seeAlso: [easter, ascension, pentecost, regina-caeli]
 
 - id: computus

@@ -370,9 +370,9 @@
   topic: liturgy
   aliases: [Canticle of the Three Young Men]
   definition: >-
-    The song of the three young men in the fiery furnace (Daniel 3:57-88), calling on sun and moon,
-    frost and fire, beasts and people to bless the Lord. It is sung at Morning Prayer on alternate
-    Sundays and on solemnities and feasts.
+    The song that Daniel’s three companions sang in the furnace (Daniel 3:57-88), calling on sun and
+    moon, frost and fire, beasts and people to bless the Lord. It is sung at Morning Prayer on
+    alternate Sundays and on solemnities and feasts.
   seeAlso: [canticle, lauds, daniel]
 
 - id: roman-missal
@@ -420,8 +420,8 @@
   topic: liturgy
   definition: >-
     An early liturgical book containing only the prayers said by the bishop or priest, without
-    readings or chants. The best known are the Verona, Gelasian and Gregorian. In the United States
-    and some other countries the English Missal bore this title until 2011.
+    readings or chants. The best known are the Verona, Gelasian and Gregorian. Until 2011 the
+    English Missal bore this title in several countries, including the United States.
   seeAlso: [roman-missal, collect, lectionary]
 
 - id: breviary

@@ -112,10 +112,9 @@
   term: Synderesis
   topic: morals
   definition: >-
-    The mind’s natural grasp of the first principles of morality, above all that good is to be done
-    and evil avoided. Scholastic writers held that it is never wholly lost, even in the worst
-    sinner. Conscience applies these principles to particular cases, and it is there that mistakes
-    arise.
+    The mind’s natural grasp of the first principles of morality, above all that we must pursue good
+    and shun evil. Scholastic writers held that it is never wholly lost, even in the worst sinner.
+    Conscience applies these principles to particular cases, and it is there that mistakes arise.
   seeAlso: [conscience, natural-law, prudence]
 
 - id: scrupulosity
@@ -227,8 +226,8 @@
   definition: >-
     The minimum duties of practice that the Church lays on Catholics. The Catechism lists five: to
     attend Mass and rest on Sundays and holy days of obligation; to confess any grave sins at least
-    once a year; to receive Communion at least in the Easter season; to keep the days of fasting and
-    abstinence; and to help provide for the Church’s needs.
+    once a year; to receive Communion at least in the Easter season; to fast and abstain on the
+    appointed days; and to help provide for the Church’s needs.
   seeAlso: [sunday-obligation, easter-duty, days-of-penance, holy-day-of-obligation]
 
 - id: intrinsic-evil
@@ -458,7 +457,7 @@
   definition: >-
     A good habit of mind or character, so well rooted that a person acts rightly with readiness and
     even pleasure. Human virtues, such as honesty or courage, are built up by repeated acts and
-    raised higher by grace. The theological virtues of faith, hope and charity are given directly by
+    raised higher by grace. Faith, hope and charity, the theological virtues, are given directly by
     God.
   seeAlso: [cardinal-virtues, theological-virtues, infused-virtues, vice]
 

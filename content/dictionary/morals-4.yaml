@@ -389,8 +389,8 @@
   topic: morals
   aliases: [Premarital sex]
   definition: >-
-    Sexual intercourse between a man and a woman who are both unmarried. The Church teaches that it
-    is gravely wrong, even for an engaged couple, because the act expresses a complete and permanent
+    Sexual intercourse when neither the man nor the woman is married. The Church teaches that it is
+    gravely wrong, even for an engaged couple, because the act expresses a complete and permanent
     gift of self that has not yet been made, and may give life to a child without the security of
     marriage.
   seeAlso: [chastity, cohabitation, adultery]

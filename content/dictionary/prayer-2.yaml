@@ -252,8 +252,8 @@
   topic: prayer
   aliases: [Child of Prague, Infant Jesus of Prague]
   definition: >-
-    A small wax-coated wooden statue of the child Jesus, robed and crowned as a king, in the church
-    of Our Lady of Victory in Prague. Of Spanish origin, it was given to the Discalced Carmelites
+    A small wax-coated wooden statue of the child Jesus, robed and crowned as a king, kept at Our
+    Lady of Victory, a church in Prague. Of Spanish origin, it was given to the Discalced Carmelites
     there in 1628. Copies are honoured in homes and churches throughout the world.
   seeAlso: [santo-nino, discalced-carmelites, veneration-of-images]
 
@@ -404,9 +404,9 @@
   topic: prayer
   aliases: [Prayer card]
   definition: >-
-    A small printed picture of Christ, Our Lady or a saint, usually with a prayer on the back, kept
-    in a missal or wallet. Such cards are often given to mark a First Communion or ordination, or to
-    ask prayers for someone who has died.
+    A small print showing Christ, Our Lady or a saint, usually with a prayer on the back, kept in a
+    missal or wallet. Such cards are often given to mark a First Communion or ordination, or to ask
+    prayers for someone who has died.
   seeAlso: [veneration-of-images, popular-piety, prayer-for-the-dead]
 
 - id: relic

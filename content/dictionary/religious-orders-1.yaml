@@ -193,7 +193,7 @@
   term: Friar
   topic: religious-orders
   definition: >-
-    A member of one of the mendicant orders, from the Latin frater, “brother”. Friars live and pray
+    A man who belongs to a mendicant order, from the Latin frater, “brother”. Friars live and pray
     in community but go out to preach and serve. Unlike a monk, a friar belongs to a province and
     may be moved from house to house.
   seeAlso: [mendicant-orders, monk, friary]

@@ -208,9 +208,9 @@
   topic: religious-orders
   aliases: [White Monks]
   definition: >-
-    Monks and nuns of the order begun at Cîteaux in 1098 by Saint Robert of Molesme and his
-    companions, who sought to keep the Rule of Saint Benedict more exactly. Marked by simplicity and
-    manual labour, it spread rapidly through the influence of Saint Bernard of Clairvaux.
+    Monks and nuns of the order that Saint Robert of Molesme and his companions began at Cîteaux in
+    1098, seeking to keep the Rule of Saint Benedict more exactly. Marked by simplicity and manual
+    labour, it spread rapidly through the influence of Saint Bernard of Clairvaux.
   seeAlso: [trappists, benedictines, lay-brother]
 
 - id: trappists
@@ -359,8 +359,8 @@
   aliases: [Servants of Mary]
   definition: >-
     An order of friars begun about 1233 by seven merchants of Florence, honoured together as the
-    Seven Holy Founders. They are especially devoted to Mary at the foot of the Cross and have
-    spread the chaplet of her seven sorrows.
+    Seven Holy Founders. They are especially devoted to Mary standing by the Cross, and have spread
+    the chaplet of her seven sorrows.
   seeAlso: [seven-sorrows, mendicant-orders, friar]
 
 - id: trinitarians
@@ -437,9 +437,9 @@
   topic: religious-orders
   aliases: [Order of the Pious Schools]
   definition: >-
-    A teaching order founded by Saint Joseph Calasanz, who opened a free school for the poor
-    children of Rome in 1597. Its members take a fourth vow, to devote themselves to the education
-    of the young.
+    A teaching order founded by Saint Joseph Calasanz, who in 1597 began teaching Rome’s poor
+    children free of charge. Its members take a fourth vow, to devote themselves to the education of
+    the young.
   seeAlso: [clerks-regular, de-la-salle-brothers, salesians]
 
 - id: camillians
@@ -448,8 +448,8 @@
   aliases: [Ministers of the Sick]
   definition: >-
     An order of priests and brothers founded in Rome in the 1580s by Saint Camillus de Lellis. They
-    wear a red cross on the habit and take a fourth vow to serve the sick even at the risk of their
-    lives.
+    wear a red cross on the habit and take a fourth vow to nurse the sick whatever the danger to
+    themselves.
   seeAlso: [brothers-hospitallers, clerks-regular, corporal-works-of-mercy]
 
 - id: oratorians

@@ -172,8 +172,8 @@
   term: Sisters of Charity
   topic: religious-orders
   definition: >-
-    The name of many congregations devoted to the poor, the sick and education, often in the spirit
-    of Saint Vincent de Paul. Several in North America descend from Saint Elizabeth Ann Seton’s
+    The name of many congregations devoted to the poor, the sick and education, often inspired by
+    Saint Vincent de Paul. Several in North America descend from Saint Elizabeth Ann Seton’s
     foundation of 1809. Mary Aikenhead founded an Irish congregation in 1815.
   seeAlso: [daughters-of-charity, religious-sister, sisters-of-mercy]
 

@@ -52,8 +52,8 @@
   topic: sacraments
   aliases: [Blessed Sacrament, Holy Eucharist, Lord’s Supper]
   definition: >-
-    The sacrament of Christ’s Body and Blood, which he instituted at the Last Supper. In it he is
-    truly present under the appearances of bread and wine, his one sacrifice on the cross is made
+    The sacrament of Christ’s Body and Blood, which he instituted at the Last Supper. In it what
+    still looks like bread and wine is truly Christ himself, his one sacrifice on the cross is made
     present and offered to the Father, and he gives himself as food. The other sacraments and all
     the Church’s work are directed towards it. The name is Greek for thanksgiving, and is used both
     for the Mass and for the consecrated gifts.
@@ -115,9 +115,9 @@
   topic: sacraments
   aliases: [Altar bread, Sacred Host, Communion wafer]
   definition: >-
-    The bread used at Mass, especially once it has been consecrated and is the Body of Christ. In
-    the Latin Church it is an unleavened wafer made only of wheat flour and water; most Eastern
-    Churches use leavened bread. The name comes from the Latin hostia, a sacrificial victim.
+    The bread used at Mass, especially once it has been consecrated and is the Body of Christ. The
+    Latin Church uses an unleavened wafer made only of wheat flour and water; most Eastern Churches
+    use leavened bread. The name comes from the Latin hostia, a sacrificial victim.
   seeAlso: [eucharist, low-gluten-host, paten, prosphora]
 
 - id: precious-blood
@@ -272,8 +272,8 @@
   aliases: [Daily Communion]
   definition: >-
     The practice of receiving the Eucharist often, even daily. Rare among lay people for many
-    centuries, it was strongly encouraged by Saint Pius X in 1905 for all who are in a state of
-    grace and have a right intention. One may receive a second time in a day, within a Mass one
+    centuries, it was strongly encouraged by Saint Pius X in 1905 for everyone free from mortal sin
+    who comes with a right intention. One may receive a second time in a day, within a Mass one
     attends.
   seeAlso: [holy-communion, state-of-grace, jansenism]
 

@@ -4,8 +4,8 @@
   aliases: [Sacred Scripture, Holy Scripture, Scripture]
   definition: >-
     The collection of books that the Church receives as inspired by the Holy Spirit and therefore as
-    the written word of God. The Catholic Bible has seventy-three: forty-six in the Old Testament
-    and twenty-seven in the New. Composed over about a thousand years in Hebrew, Aramaic and Greek,
+    the written word of God. The Catholic Bible has seventy-three: forty-six form the Old Testament
+    and twenty-seven the New. Composed over about a thousand years in Hebrew, Aramaic and Greek,
     they are read as one whole with Christ at its centre, within the Church’s living Tradition.
   seeAlso: [old-testament, new-testament, inspiration, tradition]
 
@@ -207,10 +207,10 @@
   topic: scripture
   aliases: [LXX]
   definition: >-
-    The ancient Greek version of the Old Testament, begun by Jews of Alexandria in the third century
-    BC. Its name, from the Latin for seventy, recalls the legend of its seventy or seventy-two
-    translators. It includes the deuterocanonical books and is the version that New Testament
-    writers most often quote.
+    The translation of the Old Testament into Greek, begun by Jews of Alexandria in the third
+    century BC. Its name, from the Latin for seventy, recalls the legend of its seventy or
+    seventy-two translators. It includes the deuterocanonical books and is the version that New
+    Testament writers most often quote.
   seeAlso: [deuterocanonical-books, masoretic-text, koine-greek]
 
 - id: vulgate

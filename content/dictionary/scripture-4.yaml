@@ -64,8 +64,8 @@
   aliases: [Nabuchodonosor]
   definition: >-
     King of Babylon from 605 to 562 BC, who destroyed Jerusalem and its Temple and deported its
-    leading people. In the Book of Daniel he is the proud ruler who dreams of a great statue, casts
-    three young men into a furnace and is humbled by God.
+    leading people. The Book of Daniel shows him as the proud ruler who dreams of a great statue,
+    casts three young men into a furnace and is humbled by God.
   seeAlso: [babylonian-exile, babylon, daniel]
 
 - id: cyrus

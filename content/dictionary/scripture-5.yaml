@@ -53,9 +53,9 @@
   term: High priest
   topic: scripture
   definition: >-
-    The head of Israel’s priesthood, who alone entered the Holy of Holies, once a year. In the time
-    of Jesus he presided over the Sanhedrin and was appointed by the Romans. The Letter to the
-    Hebrews calls Christ the great high priest, who offered himself once for all.
+    The head of Israel’s priesthood, the only man allowed into the Holy of Holies, and on just one
+    day a year. In the time of Jesus he presided over the Sanhedrin and was appointed by the Romans.
+    The Letter to the Hebrews calls Christ the great high priest, who offered himself once for all.
   seeAlso: [aaron, caiaphas, day-of-atonement, letter-to-the-hebrews]
 
 - id: pharisees
@@ -455,9 +455,9 @@
   topic: scripture
   aliases: [Gethsemani, Garden of Olives]
   definition: >-
-    The garden at the foot of the Mount of Olives where Jesus prayed in anguish after the Last
-    Supper, accepted his Father’s will, and was betrayed and arrested. The name means “oil press”.
-    His agony there is the first Sorrowful Mystery of the Rosary.
+    The garden below the Mount of Olives where Jesus prayed in anguish after the Last Supper,
+    accepted his Father’s will, and was betrayed and arrested. The name means “oil press”. His agony
+    there is the first Sorrowful Mystery of the Rosary.
   seeAlso: [mount-of-olives, holy-hour, sorrowful-mysteries]
 
 - id: calvary

@@ -146,9 +146,9 @@
   term: Corinth
   topic: scripture
   definition: >-
-    A wealthy port city on the isthmus of Greece and the capital of the Roman province of Achaia.
-    Saint Paul stayed there eighteen months, about 50 to 52, working as a tentmaker with Aquila and
-    Priscilla and founding a church to which he later wrote at length.
+    A wealthy port city on the isthmus of Greece from which the Romans governed Achaia. Saint Paul
+    stayed there eighteen months, about 50 to 52, working as a tentmaker with Aquila and Priscilla
+    and founding a church to which he later wrote at length.
   seeAlso: [letters-to-the-corinthians, acts-of-the-apostles, ephesus]
 
 - id: ephesus
@@ -370,9 +370,9 @@
   topic: scripture
   aliases: [Yom Kippur]
   definition: >-
-    The most solemn fast of the Jewish year, kept in early autumn. In Temple times the high priest
-    entered the Holy of Holies on this day alone, with sacrificial blood for the people’s sins
-    (Leviticus 16). The Letter to the Hebrews explains Christ’s sacrifice by this rite.
+    The most solemn fast of the Jewish year, kept in early autumn. In Temple times this was the one
+    day when the high priest went into the Holy of Holies, with sacrificial blood for the people’s
+    sins (Leviticus 16). The Letter to the Hebrews explains Christ’s sacrifice by this rite.
   seeAlso: [scapegoat, mercy-seat, high-priest, atonement]
 
 - id: feast-of-tabernacles

@@ -244,7 +244,7 @@
   topic: scripture
   definition: >-
     A richly woven garment, something like an apron, worn by Israel’s high priest. Two stones on its
-    shoulders bore the names of the twelve tribes, and the jewelled breastpiece was fastened to it
+    shoulders were engraved with the tribes’ names, and the jewelled breastpiece was fastened to it
     (Exodus 28). The boy Samuel and King David wore a plain linen kind.
   seeAlso: [high-priest, urim-and-thummim, vestments]
 

@@ -107,7 +107,7 @@
   topic: vestments-and-vessels
   aliases: [Pluvial]
   definition: >-
-    A long ceremonial cloak, open in front and fastened at the breast, often with a shield-shaped
+    A long ceremonial cloak, hanging open below a clasp on the chest, often with a shield-shaped
     flap behind that is the remnant of a hood. Clergy wear it for processions, Benediction, solemn
     Lauds and Vespers, and sacraments celebrated outside Mass.
   seeAlso: [morse, benediction, humeral-veil]

@@ -51,7 +51,7 @@
   aliases: [Lavabo towel, Manuterge]
   definition: >-
     The small cloth on which the priest dries his hands after washing them at the preparation of the
-    gifts. It is kept on the credence table with the water and bowl. Unlike the purificator, it does
+    gifts. It lies beside the water and bowl on the credence table. Unlike the purificator, it does
     not touch the sacred vessels.
   seeAlso: [lavabo, ewer, purificator]
 
@@ -68,9 +68,9 @@
   term: Burse
   topic: vestments-and-vessels
   definition: >-
-    A stiff, square, cloth-covered case in which the folded corporal is carried to and from the
-    altar, resting on the veiled chalice. It usually matches the vestments. The name is also given
-    to the small pouch in which a pyx is carried to the sick.
+    A stiff, square, cloth-covered case that holds the corporal when it is folded away, resting on
+    the veiled chalice. It usually matches the vestments. The name is also given to the small pouch
+    in which a pyx is carried to the sick.
   seeAlso: [corporal, chalice-veil, pyx]
 
 - id: antependium
@@ -348,8 +348,8 @@
   aliases: [Alms box]
   definition: >-
     A locked box with a slot, fixed near the door of a church, in which people can leave money for
-    those in need without being seen. In many parishes its contents go to the Society of Saint
-    Vincent de Paul.
+    those in need without being seen. In many parishes the Society of Saint Vincent de Paul
+    distributes what is given.
   seeAlso: [almsgiving, collection, society-of-saint-vincent-de-paul]
 
 - id: processional-torch
