@@ -48,8 +48,8 @@
     He is credited with helping to arrange Father John Gerard’s escape from the Tower of London.
     After the Gunpowder Plot he was starved out of a hide at Hindlip Hall in Worcestershire, and the
     government expected to learn all his secrets. Although he had a hernia, he was tortured in the
-    Tower until he died. He gave away none of them. One of the Forty Martyrs of England and Wales,
-    he was canonised in 1970.
+    Tower until he died. He gave away none of them. He was canonised with thirty-nine other English
+    and Welsh martyrs in 1970.
   prayer: >-
     Saint Nicholas Owen, your finest work was made never to be noticed, and you died to keep it
     hidden. Pray for all who work with their hands, and make us people with whom a secret and a life

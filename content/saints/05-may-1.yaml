@@ -361,7 +361,7 @@
     Saint Teresa sent him the story of her life for his judgement. Convinced that the Church could
     be reformed only through holy and well-taught priests, he founded some fifteen colleges and the
     university of Baeza, and sent proposals to the Council of Trent. He spent his last years ill at
-    Montilla, still advising by letter. He was declared a Doctor of the Church in 2012.
+    Montilla, still advising by letter. Benedict XVI named him a Doctor of the Church in 2012.
   prayer: >-
     Saint John of Ávila, you longed for Mexico and found your mission at home. Pray for our priests,
     that they may come to the pulpit from their knees and speak of a love that they know. Amen.

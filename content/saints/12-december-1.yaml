@@ -68,10 +68,10 @@
 
 
     In November 1964, during the Simba rebellion, soldiers carried off the whole community to Isiro.
-    Their colonel demanded her for himself. She refused again and again, saying that she belonged to
-    God and would sooner die. In the early hours of December 1 she was beaten, stabbed and shot.
-    Before she died she told her killer that she forgave him, because he did not know what he was
-    doing. John Paul II beatified her in Kinshasa in 1985, in the presence of her parents.
+    One of their colonels demanded her for himself. She refused again and again, saying that she
+    belonged to God and would sooner die. In the early hours of December 1 she was beaten, stabbed
+    and shot. Before she died she told her killer that she forgave him, because he did not know what
+    he was doing. John Paul II beatified her in Kinshasa in 1985, in the presence of her parents.
   prayer: >-
     Blessed Anuarite, you kept your promise to Christ and forgave with your last breath. Pray for
     peace in the Congo, and for all women who suffer violence in war, that they may be protected,

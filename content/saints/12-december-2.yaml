@@ -185,7 +185,7 @@
     Virginia, whose father became doge of Genoa, wanted to be a nun but was married at fifteen to
     Gaspare Bracelli, a gambler whose way of life soon destroyed his health. She nursed him to a
     peaceful death, and at twenty was a widow with two daughters. She refused a second match,
-    brought up her girls and gave half her income to the poor.
+    brought up her girls and gave much of her wealth to the poor.
 
 
     When war and famine filled Genoa with refugees, she found an abandoned girl in the street one
