@@ -179,7 +179,7 @@
     confesses the sins of all humanity as his own, and throws himself on a mercy that is greater.
     Armenians call the book simply the Narek. They have treasured it next to the Gospel and laid it
     under the pillows of the sick. His monastery was abandoned in the genocide of 1915 and later
-    destroyed. A monk of the Armenian Apostolic Church, he was declared a Doctor of the Church by
+    destroyed. A monk of the Armenian Apostolic Church, he was added to the Doctors of the Church by
     Pope Francis in 2015.
   prayer: >-
     Saint Gregory, you found words for every sorrow of the heart and brought them all to God. Lend
