@@ -134,9 +134,9 @@
   term: Rescript
   topic: canon-law
   definition: >-
-    The document that “writes back” to a petitioner, granting what was sought from the Holy See or a
-    bishop, such as a dispensation (canon 59). It can be invalid if the request concealed essential
-    facts or gave only false reasons.
+    The document by which the Holy See, a bishop or another authority answers a petition and gives
+    what was sought, such as a dispensation (canon 59). It can be invalid if the request concealed
+    essential facts or gave only false reasons.
   seeAlso: [dispensation, privilege, indult]
 
 - id: privilege

@@ -427,8 +427,8 @@
   definition: >-
     The celebration on January 1, the octave day of Christmas, of Mary’s motherhood of the Son of
     God. It also recalls the circumcision and naming of Jesus, and is kept as the World Day of
-    Peace. The Latin Church’s general law makes it a holy day of obligation, though many countries
-    have lifted the obligation.
+    Peace. The Latin Church’s general law makes it a holy day of obligation, though not every
+    country keeps it as one.
   seeAlso: [mother-of-god, octave, christmastide, circumcision]
 
 - id: nativity-of-mary

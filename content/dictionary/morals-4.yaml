@@ -378,8 +378,8 @@
   term: Adultery
   topic: morals
   definition: >-
-    Sexual intercourse by a married person with anyone but his or her spouse, a sin in which both
-    partners share. Forbidden by the sixth commandment, it gravely offends both chastity and
+    Sexual intercourse by a married person with anyone but his or her spouse; a willing partner
+    commits the same sin. Forbidden by the sixth commandment, it gravely offends both chastity and
     justice, breaking the marriage promise and harming spouse and children. Jesus condemned even the
     deliberate desire, and showed mercy to a woman caught in the act (John 8:3-11).
   seeAlso: [chastity, fornication, unity-of-marriage, divorce]
@@ -389,10 +389,10 @@
   topic: morals
   aliases: [Premarital sex]
   definition: >-
-    Sexual intercourse when neither the man nor the woman is married. The Church teaches that it is
-    gravely wrong, even for an engaged couple, because the act expresses a complete and permanent
-    gift of self that has not yet been made, and may give life to a child without the security of
-    marriage.
+    Sexual intercourse between two people who are married neither to each other nor to anyone else.
+    The Church teaches that it is gravely wrong, even for an engaged couple, because the act
+    expresses a complete and permanent gift of self that has not yet been made, and may give life to
+    a child without the security of marriage.
   seeAlso: [chastity, cohabitation, adultery]
 
 - id: cohabitation

@@ -368,9 +368,9 @@
   term: Religious profession
   topic: religious-orders
   definition: >-
-    The public taking of the vows of poverty, chastity and obedience, after which a novice belongs
-    to God and to the community as a religious (canon 654). It usually takes place during Mass, and
-    is made first for a time and later for life.
+    The public vowing of poverty, chastity and obedience, after which a novice belongs to God and to
+    the community as a religious (canon 654). It usually takes place during Mass, and is made first
+    for a time and later for life.
   seeAlso: [vow, temporary-vows, perpetual-vows, evangelical-counsels]
 
 - id: aspirant

@@ -15,10 +15,10 @@
   topic: sacraments
   aliases: [Christian initiation]
   definition: >-
-    Baptism, Confirmation and the Eucharist, which together make someone fully a member of the
-    Church: a person is born anew, strengthened and fed. Adults normally receive all three in one
-    celebration, as do infants in the Eastern tradition. For children in the Latin Church they are
-    spread over several years.
+    Baptism, Confirmation and the Eucharist, which together make up the entry into Christian life: a
+    person is born anew, strengthened and fed. Adults normally receive all three in one celebration,
+    as do infants in the Eastern tradition. For children in the Latin Church they are spread over
+    several years.
   seeAlso: [baptism, confirmation, eucharist, order-of-christian-initiation-of-adults]
 
 - id: sacraments-of-healing

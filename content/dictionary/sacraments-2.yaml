@@ -52,11 +52,11 @@
   topic: sacraments
   aliases: [Blessed Sacrament, Holy Eucharist, Lord’s Supper]
   definition: >-
-    The sacrament of Christ’s Body and Blood, which he instituted at the Last Supper. In it what
-    still looks like bread and wine is truly Christ himself, his one sacrifice on the cross is made
-    present and offered to the Father, and he gives himself as food. The other sacraments and all
-    the Church’s work are directed towards it. The name is Greek for thanksgiving, and is used both
-    for the Mass and for the consecrated gifts.
+    The sacrament of Christ’s Body and Blood, which he instituted at the Last Supper. In it he is
+    truly present, though the appearances of bread and wine remain; his one sacrifice on the cross
+    is made present and offered to the Father; and he gives himself as food. The other sacraments
+    and all the Church’s work are directed towards it. The name is Greek for thanksgiving, and is
+    used both for the Mass and for the consecrated gifts.
   seeAlso: [real-presence, transubstantiation, mass, holy-communion]
 
 - id: real-presence

@@ -455,9 +455,9 @@
   topic: scripture
   aliases: [Gethsemani, Garden of Olives]
   definition: >-
-    The garden below the Mount of Olives where Jesus prayed in anguish after the Last Supper,
-    accepted his Father’s will, and was betrayed and arrested. The name means “oil press”. His agony
-    there is the first Sorrowful Mystery of the Rosary.
+    The garden on the lowest slope of the Mount of Olives where Jesus prayed in anguish after the
+    Last Supper, accepted his Father’s will, and was betrayed and arrested. The name means “oil
+    press”. His agony there is the first Sorrowful Mystery of the Rosary.
   seeAlso: [mount-of-olives, holy-hour, sorrowful-mysteries]
 
 - id: calvary
