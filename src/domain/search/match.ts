@@ -18,10 +18,3 @@ export function searchTerms(typed: string): SearchTerm[] {
   });
   return terms.slice(0, MOST_WORDS);
 }
-
-/** An FTS5 query for names and headwords: every unquoted word is a prefix. Null if there is none. */
-export function prefixMatch(terms: readonly SearchTerm[]): string | null {
-  return (
-    terms.map(({ words, quoted }) => `"${words.join(' ')}"${quoted ? '' : '*'}`).join(' ') || null
-  );
-}

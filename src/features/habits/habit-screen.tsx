@@ -8,6 +8,7 @@ import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
 import { goBack } from '../../ui/go-back';
 import { Screen } from '../../ui/screen';
+import { ReminderRow } from '../../widgets/reminder-row';
 import { HabitHistory } from './habit-history';
 import { WithHabit } from './with-habit';
 
@@ -33,6 +34,7 @@ function HabitDetail({ habit }: { habit: Habit }) {
       }
     >
       <HabitHistory habit={habit} />
+      {!archived && <ReminderRow habitId={id} />}
       <Button
         kind="tinted"
         label={archived ? 'Restore' : 'Archive'}

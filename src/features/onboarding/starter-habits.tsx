@@ -6,6 +6,8 @@ import { Button } from '../../ui/button';
 import { RowCard } from '../../ui/card';
 import { CheckRow } from '../../ui/check-row';
 import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { CalendarChoiceSummary } from '../../widgets/liturgy/calendar-choice-summary';
 
 export function StarterHabits({ onFinish }: { onFinish: (habits: readonly HabitDraft[]) => void }) {
   const [chosen, setChosen] = useState<Record<string, boolean>>({});
@@ -33,6 +35,9 @@ export function StarterHabits({ onFinish }: { onFinish: (habits: readonly HabitD
           />
         ))}
       </RowCard>
+      <Section title="Your parish’s calendar">
+        <CalendarChoiceSummary />
+      </Section>
     </Screen>
   );
 }

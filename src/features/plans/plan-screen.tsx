@@ -12,6 +12,7 @@ import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { ReminderRow } from '../../widgets/reminder-row';
 import { DayList } from './day-list';
 import { NextReading } from './next-reading';
 import { ResetButton } from './reset-button';
@@ -43,6 +44,7 @@ function PlanPage({ plan, run }: PlanAndRun) {
     >
       {!run && introduction}
       {run && day && <NextReading plan={plan} run={run} day={day} />}
+      {run && day && <ReminderRow planRunId={run.id} />}
       {run?.completedDay && (
         <Card>
           <EmptyState

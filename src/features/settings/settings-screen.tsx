@@ -5,6 +5,7 @@ import { RowCard } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { AppLockRow } from '../../widgets/app-lock-row';
 import { AppearanceSection } from './appearance-section';
 import { BackupSection } from './backup-section';
 import { DaySection } from './day-section';
@@ -19,6 +20,7 @@ export function SettingsScreen() {
       <BackupSection />
       <SubscriptionSection />
       <Section title="Privacy">
+        <AppLockRow />
         <RowCard>
           <Row
             icon={Info}

@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { weekdayOf, type Day } from '../../domain/day';
 import { weekdayName } from '../../domain/day-format';
 import type { ChecklistItem } from '../../domain/habits/checklist';
@@ -8,10 +6,9 @@ import { plural } from '../../domain/plural';
 import { cupFill } from '../../domain/progress/rules';
 import { useStreakQuery } from '../../state/habits';
 import { Card } from '../../ui/card';
-import { Cup } from '../../ui/drawings/cup';
 import { Column, Line } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
+import { DailyCup } from '../../widgets/daily-cup';
 import { WeekStrip } from './week-strip';
 
 interface Props {
@@ -29,7 +26,6 @@ function Streak({ today }: { today: Day }) {
 }
 
 export function CupCard({ habits, items, day, today, onChooseDay }: Props) {
-  const { dark } = useTheme();
   const done = items.filter((item) => item.tally.doneAt).length;
   const targeted = items.filter((item) => item.targeted).length;
   const fill = cupFill(done, targeted);
@@ -40,9 +36,7 @@ export function CupCard({ habits, items, day, today, onChooseDay }: Props) {
   return (
     <Card style={{ paddingBottom: 8 }}>
       <Line gap={14}>
-        <View accessible role="img" aria-label={`Daily Cup, ${percent} full`}>
-          <Cup fill={fill} size={68} dark={dark} />
-        </View>
+        <DailyCup fill={fill} size={68} />
         <Column fill gap={0}>
           <Text variant="label">
             {count} {when}

@@ -9,8 +9,11 @@ import { useToday } from '../../state/hooks';
 import { useLiturgicalDay } from '../../state/liturgy';
 import { IconButton } from '../../ui/button';
 import { Screen } from '../../ui/screen';
-import { Loaded } from '../../widgets/loaded';
 import { ExportSuggestion } from '../../widgets/backup/export-suggestion';
+import { DayNotices } from '../../widgets/liturgy/day-notices';
+import { Loaded } from '../../widgets/loaded';
+import { PlansToday } from '../../widgets/plans-today';
+import { SaintsOfDay } from '../../widgets/saints-of-day';
 import { SeasonLine } from '../../widgets/season-line';
 import { UnfinishedPrayers } from '../../widgets/unfinished-prayers';
 import { DailyHabits } from './daily-habits';
@@ -40,8 +43,12 @@ export function TodayScreen() {
       <Loaded query={useHabitsQuery()}>
         {(habits) => <DailyHabits key={today} habits={habits} today={today} />}
       </Loaded>
+      {/* These come later, and so stand below the habits, which must not move under a thumb. */}
+      <DayNotices />
       <UnfinishedPrayers />
+      <PlansToday />
       <ReadingsCard day={today} />
+      <SaintsOfDay day={today} />
       <ExportSuggestion />
     </Screen>
   );
