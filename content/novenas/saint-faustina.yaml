@@ -120,9 +120,9 @@ days:
     meditation: >-
       She died with almost nothing accomplished, and most of her community unaware that there had
       been anything to accomplish. She had foreseen that the work would seem to be destroyed. In
-      1959 Rome, relying on faulty texts, forbade the spreading of the devotion, and the ban stood
-      until 1978. Six months after it was lifted, the archbishop of Kraków became pope. A buried
-      grain looks exactly like a lost one. Trust is what we do in the meantime.
+      1959 Rome, relying in part on faulty texts, forbade the spreading of the devotion, and the ban
+      stood until 1978. Six months after it was lifted, the archbishop of Kraków became pope. A
+      buried grain looks exactly like a lost one. Trust is what we do in the meantime.
     prayer: >-
       Saint Faustina, I have asked for nine days, and now I let the matter fall into God’s ground.
       Pray that I may rely on his goodness however long it lies there. Amen.

@@ -70,9 +70,9 @@ days:
     citation: Psalm 127:1-3
     meditation: >-
       Three babies came in under four years, each after a hard pregnancy, and she kept her surgery
-      open. There were broken nights, a child with a hip in a brace, headaches and a husband abroad.
-      She accepted help from her sister and others, and fitted a visit to church between calls.
-      Anyone who is needed in two places knows the feeling of failing in both. The psalm that calls
+      open. There were broken nights, childhood illnesses, headaches and a husband abroad. She
+      accepted help from her sister and others, and fitted a visit to church between calls. Anyone
+      who is needed in two places knows the feeling of failing in both. The psalm that calls
       children a gift also says that God wants his beloved to get some sleep.
     prayer: >-
       Lord, build this house, for I cannot keep it all up by myself. Show me what may be left

@@ -66,7 +66,7 @@ days:
       Jesus, I do not have to explain to you what it was like. When I cannot bear anyone else near
       my wounds, let me be quiet beside yours. Amen.
 
-  - theme: No
+  - theme: Her first refusal
     citation: Galatians 5:1
     meditation: >-
       Her mistress came to fetch her back to Africa, with pleas and then threats. Bakhita had never
