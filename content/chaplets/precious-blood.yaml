@@ -7,7 +7,8 @@ about: >-
   of the Lord’s life: five for each of six mysteries, and three for the last.
 source: traditional
 note: >-
-  The order and its prayers are traditional. The meditations were written for this app.
+  The order and its prayers are traditional, with a shorter ending. The meditations were written for
+  this app.
 prayers:
   - id: te-ergo
     title: Help Thy Servants
@@ -28,7 +29,7 @@ prayers:
         this present life on earth, that we may rejoice in its fruit for ever in heaven. Through the
         same Christ our Lord. Amen.
 order:
-  pendant: [cross]
+  pendant: [medal]
   groupName: Mystery
   opening:
     - say: sign-of-the-cross

@@ -13,9 +13,9 @@ prayers:
       - >-
         O glorious prince Saint Michael, chief and commander of the heavenly hosts, guardian of
         souls, vanquisher of rebel spirits, servant in the house of the divine King and our
-        admirable guide, who dost shine with excellence and superhuman virtue: deliver us from all
-        evil, who turn to thee with confidence, and enable us by thy gracious protection to serve
-        God more and more faithfully every day.
+        admirable conductor, thou who dost shine with excellence and superhuman virtue: deliver us
+        from all evil, who turn to thee with confidence, and enable us by thy gracious protection to
+        serve God more and more faithfully every day.
       - versicle: Pray for us, O glorious Saint Michael, prince of the Church of Jesus Christ.
       - response: That we may be made worthy of his promises.
   - id: closing
@@ -73,7 +73,7 @@ order:
       beads: 3
     - title: The Principalities
       meditation: >-
-        By the intercession of Saint Michael and the celestial choir of Principalities, may the Lord
+        By the intercession of Saint Michael and the celestial choir of Principalities, may God
         fill our souls with a true spirit of obedience. Amen.
       beads: 3
     - title: The Archangels

@@ -7,7 +7,8 @@ about: >-
   honour of her tears.
 source: traditional
 note: >-
-  The order and its prayers are traditional. The meditations were written for this app.
+  The order and its prayers are traditional. The meditations were written for this app, and the
+  English of the closing prayer is adapted from older versions.
 prayers:
   - id: closing
     title: Closing Prayer

@@ -1,5 +1,5 @@
 id: twelve-stars
-title: Little Crown of Twelve Stars
+title: Crown of Twelve Stars
 summary: Twelve Hail Marys in thanks for what God did in Our Lady
 about: >-
   The woman of the Book of Revelation wears a crown of twelve stars. Saint Joseph Calasanz taught
@@ -40,7 +40,7 @@ order:
         - He let her teach him in his childhood
         - He opened to her the mysteries of our redemption
     - title: Praise to the Holy Spirit
-      meditation: Let us praise and thank God the Holy Spirit, who chose her for his dwelling.
+      meditation: Let us praise and thank God the Holy Spirit, who chose her for his spouse.
       beads: 4
       intentions:
         - He made himself known to her at the angel’s word

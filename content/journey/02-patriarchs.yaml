@@ -14,7 +14,7 @@
   introduction: >-
     Twenty-four years have gone by, and Sarah has no son. Three strangers stop at the tent in the
     heat of the day, and she overhears something that makes her laugh. The child will be named
-    Isaac, after that laughter.
+    Isaac, from the Hebrew word for laughing.
 
 - id: binding-of-isaac
   age: patriarchs

@@ -49,5 +49,5 @@
   passages: [Matthew 3:1—4:11]
   introduction: >-
     After some thirty hidden years, Jesus joins the sinners who are waiting for John’s baptism. The
-    Father speaks and the Spirit descends. Then he spends forty days where Israel spent forty
-    years, and answers each temptation from Deuteronomy.
+    Father speaks and the Spirit descends. Then he spends forty days in the desert, as Israel spent
+    forty years, and answers each temptation from Deuteronomy.

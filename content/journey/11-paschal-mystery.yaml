@@ -31,8 +31,8 @@
   passages: [John 18:28—19:42]
   introduction: >-
     Pilate finds no case against him and hands him over all the same. Jesus carries the wood up the
-    hill, gives his mother to the beloved disciple, and dies on the day when the Passover lambs are
-    killed. He lays down his life freely, for the sins of all.
+    hill, gives his mother to the beloved disciple, and dies, as John tells it, on the day when the
+    Passover lambs are killed. He lays down his life freely, for the sins of all.
 
 - id: resurrection
   age: paschal-mystery

@@ -200,8 +200,8 @@
   summary: The Word made flesh, in seven signs and one hour
   introduction: >-
     John chooses a few of the works of Jesus, calls them signs, and lets each open into a long
-    conversation. From the thirteenth chapter everything slows to one supper, one death and one
-    garden. He says that he wrote so that the reader might believe and have life.
+    conversation. From the thirteenth chapter everything slows to one supper, one death and an
+    empty tomb. He says that he wrote so that the reader might believe and have life.
   days:
     - title: The Word was made flesh
       passages: [John 1:1-28]

@@ -51,6 +51,7 @@
   group: acts
   summary: The self-offering of Saint Ignatius of Loyola
   source: traditional
+  note: A traditional prayer. Its English is adapted for this app from older versions.
   aliases: [Suscipe]
   text:
     - >-

@@ -175,7 +175,7 @@
         wrong.
     - prayer: act-of-contrition
     - heading: Psalm
-    - scripture: Psalm 121:2-8
+    - scripture: Psalm 121:1-8
     - prayer: glory-be
     - versicle: Into thy hands, O Lord, I commend my spirit.
     - response: Thou hast redeemed us, O Lord, God of truth.

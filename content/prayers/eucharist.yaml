@@ -3,7 +3,7 @@
   group: eucharist
   summary: The preparation of Saint Thomas Aquinas
   source: traditional
-  note: A traditional prayer, shortened.
+  note: A traditional prayer, shortened. Its English is adapted for this app from older versions.
   text:
     - >-
       Almighty and everlasting God, behold, I come to the Sacrament of thine only-begotten Son, our
@@ -36,6 +36,7 @@
   group: eucharist
   summary: The thanksgiving of Saint Thomas Aquinas
   source: traditional
+  note: A traditional prayer. Its English is adapted for this app from older versions.
   text:
     - >-
       I give thee thanks, O holy Lord, Father almighty, eternal God, who hast vouchsafed, through no

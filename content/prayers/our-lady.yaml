@@ -179,7 +179,7 @@
     - >-
       My Queen, my Mother, I give myself entirely to thee; and to show my devotion to thee, I
       consecrate to thee this day my eyes, my ears, my mouth, my heart, my whole being without
-      reserve. Wherefore, good Mother, as I am thine own, keep me and guard me as thy property and
+      reserve. Wherefore, good Mother, as I am thine own, keep me, guard me, as thy property and
       possession. Amen.
 
 - id: fatima-prayer
@@ -189,7 +189,7 @@
   source: traditional
   text:
     - >-
-      O my Jesus, forgive us our sins, save us from the fires of hell, and lead all souls to heaven,
+      O my Jesus, forgive us our sins, save us from the fires of hell, lead all souls to heaven,
       especially those in most need of thy mercy.
   latin:
     - >-

@@ -38,6 +38,7 @@
   group: saints
   summary: To the guardian of the Holy Family
   source: traditional
+  note: A traditional prayer. Its English is adapted for this app from older versions.
   text:
     - >-
       Remember, O most pure spouse of the Virgin Mary, my beloved patron Saint Joseph, that never

@@ -17,7 +17,7 @@ const ROSARY = `+O...O|${loop(5, 10)}`;
 const CHAPLETS = [
   ['divine-mercy', ROSARY, { offering: 5, plea: 50, trisagion: 3, 'hail-mary': 1 }],
   ['franciscan-crown', `+.O..O|${loop(7, 10)}`, { 'hail-mary': 72 + 1, 'our-father': 7 + 1 }],
-  ['precious-blood', `+|${loop(6, 5, ' ')} ...`, { 'our-father': 33, 'te-ergo': 7 }],
+  ['precious-blood', `@|${loop(6, 5, ' ')} ...`, { 'our-father': 33, 'te-ergo': 7 }],
   ['sacred-heart', `+O...O|${loop(5, 6)}`, { 'my-love': 33, meek: 6, 'heart-of-mary': 5 }],
   ['saint-michael', `@OOOO|O${loop(9, 3)}`, { 'hail-mary': 27, 'our-father': 9 + 4 }],
   ['seven-sorrows', `@...O|${loop(7, 7)}`, { 'hail-mary': 49 + 3, 'our-father': 7 }],
