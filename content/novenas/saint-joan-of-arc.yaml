@@ -34,10 +34,10 @@ days:
     citation: Jeremiah 1:6-8
     meditation: >-
       She objected that she was a poor girl who did not know how to ride or make war. The captain at
-      Vaucouleurs agreed, and said that she should be taken home and have her ears boxed. She came
-      back until he gave her an escort. God does not tell Jeremiah that he is older or abler than he
-      thinks. He tells him to stop saying it, and that he will be with him. Joan’s reasons for
-      staying at home were all perfectly true.
+      Vaucouleurs agreed, and said that she should be taken home to her father for a beating. She
+      came back until he gave her an escort. God does not tell Jeremiah that he is older or abler
+      than he thinks. He tells him to stop saying it, and that he will be with him. Joan’s reasons
+      for staying at home were all perfectly true.
     prayer: >-
       Saint Joan, pray for young people who are not taken seriously. When I am laughed out of the
       room for a good cause, help me to go back in. Amen.

@@ -34,10 +34,10 @@ days:
     citation: Mark 5:25-29
     meditation: >-
       The legend opens with a daughter taking her mother to a shrine. Eutychia had suffered from
-      bleeding for four years, and doctors had not helped. At Saint Agatha’s tomb they heard this
-      very Gospel read, and Lucy urged her to believe that the same Lord was within reach. Her
-      mother recovered. So the saint whom we ask for healing first appears as an anxious relative,
-      who has made the arrangements and come along to give an arm.
+      bleeding for years, and doctors had not helped. At Saint Agatha’s tomb they heard this very
+      Gospel read, and Lucy urged her to believe that the same Lord was within reach. Her mother
+      recovered. So the saint whom we ask for healing first appears as an anxious relative, who has
+      made the arrangements and come along to give an arm.
     prayer: >-
       Saint Lucy, you know what it is to watch a parent grow frail. Pray for mine, living or dead,
       and help me through the crowd to the hem of Christ’s garment. Amen.

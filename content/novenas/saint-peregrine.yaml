@@ -81,11 +81,11 @@ days:
   - theme: The physician
     citation: Colossians 4:14
     meditation: >-
-      We know the name of Peregrine’s doctor, Paolo Salaghi, who came to see him, pitied him, and
-      proposed the only treatment that there was. The saint did not refuse it or think it a want of
-      faith. The appointment stood. Saint Paul, through whom God worked miracles, kept a physician
-      beside him and called him most dear. Surgeons, radiographers, the nurse who can find a vein
-      and the researcher whom you will never meet may all be part of God’s reply.
+      Peregrine had a doctor, who came to see him, pitied him, and proposed the only treatment that
+      there was. The saint did not refuse it or think it a want of faith. The appointment stood.
+      Saint Paul, through whom God worked miracles, kept a physician beside him and called him most
+      dear. Surgeons, radiographers, the nurse who can find a vein and the researcher whom you will
+      never meet may all be part of God’s reply.
     prayer: >-
       Lord, bless by name each person on my medical team. Make them attentive and truthful, give me
       the confidence to ask questions, and prosper those who search for cures. Amen.
