@@ -46,6 +46,15 @@ test.each([
   ['Isaiah 63:19a', 'Isaias 63:19'],
   ['Isaiah 63:19b', 'Isaias 64:1'],
   ['Galatians 5:1', 'Galatians 4:31; 5:1'],
+  ['Joshua 9:7', 'Josue 9:6-7'],
+  ['Judges 2:17', 'Judges 2:16-17'],
+  ['Tobit 2:12', 'Tobias 2:19-20'],
+  ['Tobit 8:9', 'Tobias 8:10-11'],
+  ['Judith 10:10', 'Judith 10:10-11'],
+  ['Hosea 10:15', 'Osee 10:15; 11:1'],
+  ['Acts 8:20', 'Acts 8:19-20'],
+  ['James 4:12', 'James 4:12-13'],
+  ['Revelation 9:11', 'Apocalypse 9:10-11'],
 ])('in the Douay, %s is cited as %s', (citation, douayCitation) => {
   expect(resolve(citation)).toMatchObject({ douayCitation, unavailable: [] });
 });
