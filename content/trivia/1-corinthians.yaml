@@ -88,7 +88,7 @@
 
 - id: 1-corinthians-passover
   level: 2
-  prompt: Which feast’s sacrifice does Paul say Christ is, when he tells the Corinthians to clear out the old leaven?
+  prompt: Telling the Corinthians to clear out the old leaven, Paul calls Christ the sacrifice of which feast?
   answer: Passover
   wrong:
     - Pentecost

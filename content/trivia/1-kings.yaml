@@ -617,16 +617,16 @@
   ref: 1 Kings 2:1-3
   keywords: [law of Moses]
 
-- id: 1-kings-ark-contents
+- id: 1-kings-queen-mother
   level: 2
-  prompt: What was inside the Ark when it was placed in Solomon’s Temple?
-  answer: The two stone tablets
+  prompt: For whom did King Solomon have a throne set at his right hand?
+  answer: His mother
   wrong:
-    - The royal crown of David
-    - The sword of Goliath
-    - The scroll of the Psalms
-  ref: 1 Kings 8:9
-  keywords: [two tables of stone]
+    - His eldest son
+    - His high priest
+    - His Egyptian wife
+  ref: 1 Kings 2:19
+  keywords: [mother, right hand]
 
 - id: 1-kings-two-sides
   level: 2

@@ -10,7 +10,7 @@
   keywords: [Alexander]
 
 - id: 1-maccabees-antiochus
-  level: 1
+  level: 2
   prompt: Which king plundered the Temple in the days of the Maccabees?
   answer: Antiochus
   wrong:
@@ -98,7 +98,7 @@
   keywords: [from heaven]
 
 - id: 1-maccabees-dedication
-  level: 1
+  level: 2
   prompt: Which event did Judas Maccabeus order to be kept each year, in the feast now called Hanukkah?
   answer: The dedication of the Temple altar
   wrong:

@@ -182,21 +182,20 @@
   ref: 2 Chronicles 35:25
   keywords: [Jeremias]
 
-- id: 2-chronicles-seventy-years
+- id: 2-chronicles-messengers-mocked
   level: 2
-  prompt: >-
-    For how long does Chronicles say the land lay desolate, keeping its sabbaths during the exile?
-  answer: Seventy years
+  prompt: According to Chronicles, how did Judah treat the messengers whom God kept sending before the exile?
+  answer: It mocked them
   wrong:
-    - Forty years
-    - Seven years
-    - A hundred years
-  ref: 2 Chronicles 36:21
-  keywords: [seventy years]
+    - It bribed them
+    - It worshipped them
+    - It made them judges
+  ref: 2 Chronicles 36:15-16
+  keywords: [mocked the messengers]
 
 - id: 2-chronicles-cyrus
   level: 1
-  prompt: Which king of Persia proclaimed that the exiles could go up and rebuild the Temple?
+  prompt: Which king proclaimed, at the end of Chronicles, that the exiles could go up and rebuild the Temple?
   answer: Cyrus
   wrong:
     - Xerxes

@@ -66,7 +66,7 @@
 
 - id: 2-corinthians-titus-arrives
   level: 3
-  prompt: Whose arrival with good news from Corinth comforted Paul in Macedonia?
+  prompt: Who comforted Paul in Macedonia by arriving with good news from Corinth?
   answer: Titus
   wrong:
     - Luke

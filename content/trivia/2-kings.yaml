@@ -281,7 +281,7 @@
 - id: 2-kings-jehu-baal
   level: 3
   prompt: How did Jehu gather all the worshippers of Baal in order to destroy them?
-  answer: He announced a sacrifice to Baal
+  answer: He announced a sacrifice
   wrong:
     - He offered them posts at court
     - He summoned them for a census
@@ -368,12 +368,12 @@
 
 - id: 2-kings-sennacherib
   level: 2
-  prompt: Which Assyrian king invaded Judah in the reign of Hezekiah?
+  prompt: Which Assyrian king captured the fortified towns of Judah in the reign of Hezekiah?
   answer: Sennacherib
   wrong:
-    - Nebuchadnezzar
-    - Belshazzar
-    - Artaxerxes
+    - Tiglath-pileser
+    - Esarhaddon
+    - Ashurbanipal
   ref: 2 Kings 18:13
   keywords: [Sennacherib]
 

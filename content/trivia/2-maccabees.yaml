@@ -120,7 +120,7 @@
   keywords: [idols]
 
 - id: 2-maccabees-collection
-  level: 1
+  level: 2
   prompt: Why did Judas Maccabeus send a collection of silver to Jerusalem after a battle?
   answer: For a sacrifice on behalf of the dead
   wrong:

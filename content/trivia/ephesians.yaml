@@ -108,16 +108,16 @@
   ref: Ephesians 5:25
   keywords: [Christ also loved the church]
 
-- id: ephesians-first-promise
+- id: ephesians-fathers
   level: 2
-  prompt: Which commandment does Paul call the first to carry a promise?
-  answer: Honouring father and mother
+  prompt: In Ephesians, what does Paul warn fathers not to do to their children?
+  answer: Provoke them to anger
   wrong:
-    - Keeping the Sabbath holy
-    - Having no other gods
-    - Bearing no false witness
-  ref: Ephesians 6:2-3
-  keywords: [Honour thy father, promise]
+    - Spoil them with gifts
+    - Leave them in poverty
+    - Praise them too highly
+  ref: Ephesians 6:4
+  keywords: [provoke, anger]
 
 - id: ephesians-shield
   level: 1

@@ -61,7 +61,7 @@
     - That she was betrothed
     - That she could read and write
     - That she was a widow
-  ref: Esther 2:10
+  ref: Esther 2:5-7, 10
   keywords: [her people]
 
 - id: esther-queen
@@ -199,13 +199,13 @@
 - id: esther-gallows
   level: 1
   prompt: Who died on the gallows that had been built for Mordecai?
-  answer: The man who had it built
+  answer: Haman
   wrong:
-    - The king’s chief baker
-    - The keeper of the harem
-    - The captain of the guard
+    - Hegai
+    - Harbona
+    - Hathach
   ref: Esther 7:9-10
-  keywords: [Aman was hanged]
+  keywords: [Aman, gibbet]
 
 - id: esther-purim
   level: 1

@@ -407,14 +407,12 @@
 
 - id: exodus-no-bone-broken
   level: 2
-  prompt: >-
-    Which rule about the Passover lamb does Saint John see fulfilled when the soldiers came to the
-    dead Jesus?
+  prompt: Which of these is a rule that Exodus gives for the Passover lamb?
   answer: No bone of it may be broken
   wrong:
-    - It must be roasted with fire
-    - It must be one year old
-    - No foreigner may eat of it
+    - It must be eaten out of doors
+    - It must be boiled in water
+    - Only priests may eat of it
   ref: Exodus 12:46
   keywords: [break a bone]
 

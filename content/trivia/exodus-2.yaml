@@ -597,11 +597,9 @@
   keywords: [Remember Abraham]
 
 - id: exodus-second-tablets
-  level: 1
-  prompt: >-
-    What did God tell Moses to prepare before climbing Sinai again, after the first tablets were
-    broken?
-  answer: Two new tablets of stone
+  level: 2
+  prompt: What did God tell Moses to prepare before climbing Sinai again, after the sin of the golden calf?
+  answer: Two stone tablets
   wrong:
     - A scroll of fine leather
     - Twelve plates of gold

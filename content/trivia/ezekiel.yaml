@@ -198,10 +198,10 @@
 
 - id: ezekiel-gog
   level: 3
-  prompt: Against which ruler, of the land of Magog, was Ezekiel told to prophesy?
+  prompt: Against which prince of Meshech and Tubal was Ezekiel told to prophesy?
   answer: Gog
   wrong:
-    - Og
+    - Eglon
     - Agag
     - Sihon
   ref: Ezekiel 38:2

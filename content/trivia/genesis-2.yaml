@@ -155,7 +155,7 @@
 
 - id: genesis-keturah
   level: 3
-  prompt: Which wife of Abraham, named after the account of Sarah’s death, was the mother of Midian?
+  prompt: Which wife of Abraham was the mother of Midian?
   answer: Keturah
   wrong:
     - Milcah
@@ -441,13 +441,13 @@
 
 - id: genesis-benoni
   level: 2
-  prompt: Which son of Jacob was named Ben-oni by his dying mother?
+  prompt: Rachel died giving birth to which son of Jacob?
   answer: Benjamin
   wrong:
     - Joseph
     - Naphtali
     - Zebulun
-  ref: Genesis 35:18
+  ref: Genesis 35:17-19
   keywords: [Benoni, Benjamin]
 
 - id: genesis-rachel-tomb

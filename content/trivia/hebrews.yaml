@@ -64,16 +64,16 @@
   ref: Hebrews 6:18-19
   keywords: [hope, anchor]
 
-- id: hebrews-order
+- id: hebrews-same-for-ever
   level: 1
-  prompt: According to Hebrews, Jesus is a high priest for ever in the order of which man?
-  answer: Melchizedek
+  prompt: What does Hebrews say of Jesus Christ yesterday, today and for ever?
+  answer: He is the same
   wrong:
-    - Aaron
-    - Zadok
-    - Abiathar
-  ref: Hebrews 6:20
-  keywords: [Melchisedech]
+    - He is our judge
+    - He is at work
+    - He is hidden from us
+  ref: Hebrews 13:8
+  keywords: [the same]
 
 - id: hebrews-salem
   level: 3
@@ -141,16 +141,16 @@
   ref: Hebrews 11:1
   keywords: [faith]
 
-- id: hebrews-enoch
+- id: hebrews-city
   level: 2
-  prompt: Which of the heroes of faith in Hebrews was taken up so that he did not see death?
-  answer: Enoch
+  prompt: According to Hebrews, what was Abraham looking forward to while he lived in tents?
+  answer: A city built by God
   wrong:
-    - Abel
-    - Noah
-    - Joseph
-  ref: Hebrews 11:5
-  keywords: [Henoch]
+    - A return to his homeland
+    - A crown of his own
+    - A temple on Mount Moriah
+  ref: Hebrews 11:8-10
+  keywords: [city, builder]
 
 - id: hebrews-isaac
   level: 3
@@ -174,16 +174,16 @@
   ref: Hebrews 11:24
   keywords: [Moses, denied himself]
 
-- id: hebrews-rahab
+- id: hebrews-throne-of-grace
   level: 2
-  prompt: Which woman does Hebrews praise for her faith in welcoming the spies?
-  answer: Rahab
+  prompt: What does Hebrews urge us to approach with confidence, so as to receive mercy in time of need?
+  answer: The throne of grace
   wrong:
-    - Deborah
-    - Jael
-    - Judith
-  ref: Hebrews 11:31
-  keywords: [Rahab]
+    - The altar of incense
+    - The mountain of the law
+    - The gate of the Temple
+  ref: Hebrews 4:16
+  keywords: [throne of grace]
 
 - id: hebrews-cloud
   level: 1

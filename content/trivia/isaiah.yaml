@@ -341,7 +341,7 @@
 
 - id: isaiah-feet
   level: 2
-  prompt: Whose feet does Isaiah call beautiful upon the mountains?
+  prompt: Of whom does Isaiah say that his feet are beautiful upon the mountains?
   answer: The bringer of good news
   wrong:
     - The pilgrim bound for Zion

@@ -55,7 +55,7 @@
 
 - id: james-pure-religion
   level: 2
-  prompt: Whose care does James make a mark of pure religion?
+  prompt: For whom must we care, says James, if our religion is to be pure?
   answer: Orphans and widows
   wrong:
     - Priests and Levites

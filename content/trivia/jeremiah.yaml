@@ -53,16 +53,16 @@
   ref: Jeremiah 2:13
   keywords: [broken cisterns]
 
-- id: jeremiah-den
+- id: jeremiah-branch
   level: 2
-  prompt: In words that Jesus later used, what did Jeremiah say the people had made of God’s house?
-  answer: A den of thieves
+  prompt: By what image does Jeremiah describe the just and wise king whom God will raise up for David?
+  answer: A branch
   wrong:
-    - A nest of vipers
-    - A whitewashed tomb
-    - A barren fig tree
-  ref: Jeremiah 7:11
-  keywords: [den of robbers]
+    - A young lion
+    - A morning star
+    - A cornerstone
+  ref: Jeremiah 23:5
+  keywords: [just branch]
 
 - id: jeremiah-balm
   level: 2
@@ -153,7 +153,7 @@
   keywords: [figs]
 
 - id: jeremiah-seventy
-  level: 1
+  level: 2
   prompt: How long did Jeremiah say Babylon’s time would last before God brought the exiles home?
   answer: Seventy years
   wrong:
@@ -196,16 +196,16 @@
   ref: Jeremiah 29:11
   keywords: [thoughts of peace]
 
-- id: jeremiah-rachel
+- id: jeremiah-mouth-touched
   level: 2
-  prompt: In Jeremiah, which mother of Israel weeps for her children and will not be comforted?
-  answer: Rachel
+  prompt: What did the Lord reach out and touch when he made Jeremiah a prophet?
+  answer: His mouth
   wrong:
-    - Sarah
-    - Leah
-    - Rebekah
-  ref: Jeremiah 31:15
-  keywords: [Rachel]
+    - His eyelids
+    - His forehead
+    - His right hand
+  ref: Jeremiah 1:9
+  keywords: [touched my mouth]
 
 - id: jeremiah-covenant
   level: 1
@@ -284,16 +284,16 @@
   ref: Jeremiah 38:11-13
   keywords: [Abdemelech]
 
-- id: jeremiah-zedekiah
+- id: jeremiah-broken-flask
   level: 3
-  prompt: Which king, who had questioned Jeremiah in secret, was blinded and led in chains to Babylon?
-  answer: Zedekiah
+  prompt: What did Jeremiah smash before the elders, as a sign that Jerusalem would be broken beyond repair?
+  answer: A clay flask
   wrong:
-    - Jehoiachin
-    - Josiah
-    - Jehoahaz
-  ref: Jeremiah 39:6-7
-  keywords: [Sedecias]
+    - A stone tablet
+    - A wooden idol
+    - A shepherd’s staff
+  ref: Jeremiah 19:1, 10-11
+  keywords: [earthen bottle, break]
 
 - id: jeremiah-egypt
   level: 2

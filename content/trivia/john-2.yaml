@@ -150,8 +150,7 @@
 
 - id: john-before-abraham
   level: 2
-  prompt: >-
-    Which patriarch did Jesus name when he declared that before that man came to be, “I am”?
+  prompt: Which patriarch had Jesus just named when he said “I am” and his hearers in the Temple took up stones?
   answer: Abraham
   wrong:
     - Noah
@@ -475,9 +474,7 @@
 
 - id: john-voice-thunder
   level: 3
-  prompt: >-
-    When a voice from heaven answered Jesus’ prayer, “Father, glorify thy name”, what did the crowd
-    take it for?
+  prompt: When a voice from heaven answered Jesus’ prayer, “Father, glorify thy name”, what did some in the crowd take it for?
   answer: Thunder
   wrong:
     - A trumpet
@@ -514,10 +511,10 @@
 
 - id: john-morsel
   level: 2
-  prompt: In John, how did Jesus show the beloved disciple who would betray him?
-  answer: By handing over a dipped morsel
+  prompt: In John, by what sign did Jesus point out his betrayer to the beloved disciple?
+  answer: By giving him a morsel
   wrong:
-    - By writing a name on the table
+    - By writing his name down
     - By passing the cup to him last
     - By leaving his feet unwashed
   ref: John 13:25-26

@@ -484,14 +484,12 @@
 
 - id: judges-no-king
   level: 2
-  prompt: >-
-    The book of Judges ends by saying that everyone did as he thought right, in days when Israel had
-    no what?
-  answer: King
+  prompt: According to the last words of Judges, what did Israel lack in the days when everyone did as he thought right?
+  answer: A king
   wrong:
-    - Priest
-    - Law
-    - Altar
+    - A priest
+    - A code of law
+    - An altar
   ref: Judges 21:25
   keywords: [no king in Israel]
 

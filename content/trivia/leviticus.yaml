@@ -87,7 +87,7 @@
   keywords: [locust]
 
 - id: leviticus-poor-mother
-  level: 1
+  level: 2
   prompt: >-
     Under the Law of Moses, what could a mother offer after childbirth if she could not afford a
     lamb?
@@ -136,7 +136,7 @@
 
 - id: leviticus-atonement
   level: 2
-  prompt: Which observance does Leviticus set on the tenth day of the seventh month?
+  prompt: What does Leviticus appoint for the tenth of the seventh month?
   answer: The Day of Atonement
   wrong:
     - The feast of Passover

@@ -421,12 +421,12 @@
 
 - id: luke-peace-to-house
   level: 3
-  prompt: What were the disciples sent ahead by Jesus to say first on entering a house?
-  answer: Peace be to this house
+  prompt: What were the disciples sent ahead by Jesus to do first on entering a house?
+  answer: Wish it peace
   wrong:
-    - Repent and believe
-    - The Lord is at the door
-    - Blessed be the God of Israel
+    - Ask for water
+    - Call it to repent
+    - Seek out its sick
   ref: Luke 10:5
   keywords:
     - Peace be to this house

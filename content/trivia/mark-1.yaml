@@ -175,7 +175,7 @@
 
 - id: mark-levi-father
   level: 3
-  prompt: Whose son was Levi, the tax collector whom Jesus called, according to Mark?
+  prompt: According to Mark, who was the father of Levi, the tax collector whom Jesus called?
   answer: Alphaeus
   wrong:
     - Zebedee

@@ -123,7 +123,7 @@
     - his star
 
 - id: matthew-magi-origin
-  level: 2
+  level: 1
   prompt: From which direction did the Magi come to Jerusalem?
   answer: The east
   wrong:
@@ -134,17 +134,16 @@
   keywords:
     - from the east
 
-- id: matthew-scribes-name-town
+- id: matthew-city-on-hill
   level: 1
-  prompt: Where did the chief priests and scribes tell Herod that the Christ was to be born?
-  answer: Bethlehem
+  prompt: Calling his disciples the light of the world, what did Jesus say cannot be hidden?
+  answer: A city on a hill
   wrong:
-    - Nazareth
-    - Jerusalem
-    - Hebron
-  ref: Matthew 2:4-5
-  keywords:
-    - Bethlehem
+    - A fire in a forest
+    - A star in the night
+    - A ship on the lake
+  ref: Matthew 5:14
+  keywords: [city, cannot be hid]
 
 - id: matthew-herod-pretext
   level: 2
@@ -197,19 +196,16 @@
   keywords:
     - Egypt
 
-- id: matthew-out-of-egypt
-  level: 3
-  prompt: >-
-    Which words of a prophet does Matthew see fulfilled in the Holy Family’s stay abroad until
-    Herod died?
-  answer: I called my son out of Egypt
+- id: matthew-return-from-egypt
+  level: 2
+  prompt: What had happened when an angel told Joseph to bring the child Jesus back from Egypt?
+  answer: Herod had died
   wrong:
-    - A star shall rise out of Jacob
-    - The desert shall blossom
-    - Comfort my people
-  ref: Matthew 2:15
-  keywords:
-    - called my son
+    - A famine had begun
+    - The census had ended
+    - The Magi had sent word
+  ref: Matthew 2:19-20
+  keywords: [Herod was dead]
 
 - id: matthew-holy-innocents
   level: 1

@@ -379,19 +379,16 @@
   keywords:
     - custom house
 
-- id: matthew-mercy-not-sacrifice
-  level: 2
-  prompt: >-
-    Criticised for eating with sinners, Jesus quoted a prophet: what does God desire rather than
-    sacrifice?
-  answer: Mercy
+- id: matthew-hairs-counted
+  level: 1
+  prompt: Telling his disciples not to be afraid, what did Jesus say have all been counted?
+  answer: The hairs of their heads
   wrong:
-    - Fasting
-    - Tithes
-    - Silence
-  ref: Matthew 9:11-13
-  keywords:
-    - mercy and not sacrifice
+    - The steps of their journeys
+    - The tears that they have shed
+    - The alms that they have given
+  ref: Matthew 10:30-31
+  keywords: [hairs, numbered]
 
 - id: matthew-harvest-labourers
   level: 2

@@ -250,7 +250,7 @@
     - Cana in Galilee
     - Sychar in Samaria
     - Bethany beyond the Jordan
-  ref: Matthew 16:13-16
+  ref: Matthew 16:13-16, 19
   keywords:
     - Philippi
     - Son of the living God

@@ -75,16 +75,16 @@
   ref: Proverbs 9:1
   keywords: [seven pillars]
 
-- id: proverbs-love
-  level: 1
-  prompt: Hatred stirs up strife, says Proverbs. What covers all offences?
-  answer: Love
+- id: proverbs-grandchildren
+  level: 2
+  prompt: Whom does Proverbs call the crown of the old?
+  answer: Their grandchildren
   wrong:
-    - Silence
-    - Time
-    - Sacrifice
-  ref: Proverbs 10:12
-  keywords: [charity]
+    - Their lifelong friends
+    - Their faithful servants
+    - Their grateful pupils
+  ref: Proverbs 17:6
+  keywords: [crown of old men]
 
 - id: proverbs-ring
   level: 3

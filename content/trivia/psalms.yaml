@@ -196,16 +196,16 @@
   ref: Psalm 30:6
   keywords: [gladness]
 
-- id: psalms-spirit
+- id: psalms-keeper
   level: 1
-  prompt: In words that Jesus prayed as he died, what does the psalmist entrust to God’s hands?
-  answer: His spirit
+  prompt: In the psalm that begins with eyes lifted to the mountains, what does the keeper of Israel never do?
+  answer: Sleep
   wrong:
-    - His children
-    - His cause
-    - His kingdom
-  ref: Psalm 31:6
-  keywords: [commend my spirit]
+    - Hurry
+    - Grow old
+    - Grow angry
+  ref: Psalm 121:1-4
+  keywords: [slumber, sleep]
 
 - id: psalms-taste
   level: 1
@@ -218,16 +218,16 @@
   ref: Psalm 34:9
   keywords: [taste, Lord is sweet]
 
-- id: psalms-meek
-  level: 2
-  prompt: In a psalm echoed in the Beatitudes, who shall inherit the land and enjoy great peace?
-  answer: The meek
+- id: psalms-sow-in-tears
+  level: 1
+  prompt: What does a psalm promise to those who sow in tears?
+  answer: A joyful harvest
   wrong:
-    - The brave
-    - The wise
-    - The firstborn
-  ref: Psalm 37:11
-  keywords: [meek]
+    - A rest from their toil
+    - A land without thorns
+    - A long and quiet life
+  ref: Psalm 126:5
+  keywords: [reap in joy]
 
 - id: psalms-betrayer
   level: 2
@@ -262,16 +262,16 @@
   ref: Psalm 46:11
   keywords: [Be still]
 
-- id: psalms-miserere
+- id: psalms-harps
   level: 2
-  prompt: According to its title, David prayed the Miserere after which prophet came to him?
-  answer: Nathan
+  prompt: In the psalm of the exiles who wept for Zion, what did they hang on the trees?
+  answer: Their instruments
   wrong:
-    - Samuel
-    - Gad
-    - Ahijah
-  ref: Psalm 51:1-3
-  keywords: [Nathan]
+    - Their broken chains
+    - Their mourning clothes
+    - Their shields and bows
+  ref: Psalm 137:1-2
+  keywords: [instruments]
 
 - id: psalms-hyssop
   level: 2

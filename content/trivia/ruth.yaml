@@ -182,7 +182,7 @@
     - Saul
     - Solomon
     - Hezekiah
-  ref: Ruth 4:21-22
+  ref: Ruth 4:13, 17
   keywords: [Obed, David]
 
 - id: ruth-seven-sons

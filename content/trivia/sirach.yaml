@@ -42,16 +42,16 @@
   ref: Sirach 3:18
   keywords: [humble thyself]
 
-- id: sirach-alms
+- id: sirach-mother
   level: 2
-  prompt: As water puts out a fire, what does Sirach say counters sins?
-  answer: Almsgiving
+  prompt: To whom does Sirach compare a person who honours his mother?
+  answer: One who stores up treasure
   wrong:
-    - Fasting
-    - Pilgrimage
-    - Night vigils
-  ref: Sirach 3:30
-  keywords: [alms]
+    - One who plants a vineyard
+    - One who builds upon rock
+    - One who finds a desert spring
+  ref: Sirach 3:4
+  keywords: [mother, treasure]
 
 - id: sirach-friend
   level: 1

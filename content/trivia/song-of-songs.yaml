@@ -1,5 +1,5 @@
 - id: song-of-songs-solomon
-  level: 1
+  level: 2
   prompt: Which king’s splendid litter, made of wood from Lebanon, is described in the Song of Songs?
   answer: Solomon’s
   wrong:

@@ -220,8 +220,8 @@
 
 - id: tobit-wages
   level: 3
-  prompt: What reward did Tobit and his son offer the guide who had brought the young man safely home?
-  answer: Half of all that had been brought back
+  prompt: What reward did Tobit and his son offer the young man’s guide at the end of the journey?
+  answer: Half of what they brought home
   wrong:
     - A tenth of all that the family owned
     - A home with them for life

@@ -76,7 +76,7 @@
   keywords: [riding upon an ass]
 
 - id: zechariah-thirty
-  level: 1
+  level: 2
   prompt: What wage was weighed out to the shepherd in Zechariah, and then thrown into the house of the Lord?
   answer: Thirty pieces of silver
   wrong:
