@@ -102,7 +102,7 @@
 - id: 1-chronicles-temple-plans
   level: 2
   prompt: What did David hand to Solomon before the assembled leaders of Israel?
-  answer: The plans for the Temple
+  answer: The Temple plans
   wrong:
     - The sword of Goliath
     - The harp of his youth

@@ -199,7 +199,7 @@
 - id: 1-corinthians-temptation
   level: 1
   prompt: What does Paul promise the Corinthians that God will do when they are tempted?
-  answer: Keep it within their strength
+  answer: Enable them to bear it
   wrong:
     - Overlook whatever they do
     - Send an angel they can see

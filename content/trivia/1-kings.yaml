@@ -521,7 +521,7 @@
 - id: 1-kings-naboth-refuses
   level: 2
   prompt: Why would Naboth not sell his land to Ahab?
-  answer: It was his ancestral inheritance
+  answer: It was his inheritance
   wrong:
     - The price offered was too low
     - He had vowed it to the Temple
@@ -631,7 +631,7 @@
 - id: 1-kings-two-sides
   level: 2
   prompt: With what did Elijah reproach the people gathered on Mount Carmel?
-  answer: Wavering between the Lord and Baal
+  answer: Wavering between gods
   wrong:
     - Withholding their tithes
     - Trading on the Sabbath day

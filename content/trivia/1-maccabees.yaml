@@ -100,7 +100,7 @@
 - id: 1-maccabees-dedication
   level: 2
   prompt: Which event did Judas Maccabeus order to be kept each year, in the feast now called Hanukkah?
-  answer: The dedication of the Temple altar
+  answer: The altar’s dedication
   wrong:
     - The return of the Ark to Zion
     - The giving of the Law on Sinai

@@ -113,7 +113,7 @@
 - id: 1-samuel-eli-death
   level: 2
   prompt: How did the old priest Eli die?
-  answer: He fell backwards from his seat
+  answer: He fell from his seat
   wrong:
     - He was killed at the altar
     - He was struck by lightning
@@ -179,7 +179,7 @@
 - id: 1-samuel-king-warning
   level: 2
   prompt: What did Samuel warn the people that a king would do?
-  answer: Take their sons and their fields
+  answer: Take their sons and land
   wrong:
     - Lead them back into Egypt
     - Close the sanctuary at Shiloh
@@ -246,7 +246,7 @@
 - id: 1-samuel-saul-gilgal
   level: 2
   prompt: What did Saul do at Gilgal when Samuel was late in coming?
-  answer: He offered the sacrifice himself
+  answer: He offered sacrifice
   wrong:
     - He sent the whole army home
     - He made peace with the enemy

@@ -1,7 +1,7 @@
 - id: 1-samuel-david-errand
   level: 2
   prompt: Why had David come to the army’s camp on the day he fought Goliath?
-  answer: To bring food to his brothers
+  answer: To deliver food
   wrong:
     - To enlist as a soldier
     - To look for a stray lamb
@@ -100,7 +100,7 @@
 - id: 1-samuel-saul-spear
   level: 2
   prompt: What did Saul do while David was playing music for him?
-  answer: He tried to kill him with a spear
+  answer: He tried to spear him
   wrong:
     - He had poison put in his cup
     - He smashed the harp to pieces

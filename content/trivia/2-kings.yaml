@@ -157,7 +157,7 @@
 - id: 2-kings-naaman-maid
   level: 2
   prompt: Who first said that a prophet in Samaria could cure Naaman?
-  answer: A captive Israelite girl
+  answer: A captive girl
   wrong:
     - A travelling merchant
     - The king’s physician
@@ -347,7 +347,7 @@
 - id: 2-kings-why-exile
   level: 2
   prompt: What reason does the second book of Kings give for the fall of the northern kingdom?
-  answer: Its people worshipped other gods
+  answer: It served other gods
   wrong:
     - Its army had too few chariots
     - Its kings had left no heirs
@@ -380,7 +380,7 @@
 - id: 2-kings-hezekiah-letter
   level: 2
   prompt: What did Hezekiah do with the threatening letter from the king of Assyria?
-  answer: He spread it out before the Lord
+  answer: He spread it before God
   wrong:
     - He burned it in a brazier
     - He sent it on to Pharaoh
@@ -391,7 +391,7 @@
 - id: 2-kings-assyrians-struck
   level: 2
   prompt: How was Jerusalem saved from the Assyrian army in Hezekiah’s day?
-  answer: An angel struck the camp by night
+  answer: An angel struck the camp
   wrong:
     - A flood swept the camp away
     - Hezekiah led a charge at dawn
@@ -435,7 +435,7 @@
 - id: 2-kings-babylon-envoys
   level: 3
   prompt: What did Hezekiah do for the envoys from Babylon that drew a warning from Isaiah?
-  answer: He showed them all his treasures
+  answer: He showed them his riches
   wrong:
     - He let them sacrifice to Bel
     - He promised them his daughter
@@ -545,7 +545,7 @@
 - id: 2-kings-jehoiachin-freed
   level: 3
   prompt: With what kindness to the exiled King Jehoiachin does the second book of Kings end?
-  answer: He is freed to dine at the king’s table
+  answer: He dines at the king’s table
   wrong:
     - He is sent home to rebuild Jerusalem
     - He is given back the Temple vessels

@@ -144,7 +144,7 @@
 - id: 2-samuel-throne-for-ever
   level: 1
   prompt: What did God promise David through the prophet Nathan?
-  answer: His throne would stand for ever
+  answer: His throne would endure
   wrong:
     - He would never see death
     - He would rule over Egypt
@@ -254,7 +254,7 @@
 - id: 2-samuel-david-confesses
   level: 1
   prompt: What did David answer when Nathan accused him over Uriah?
-  answer: That he had sinned against the Lord
+  answer: That he had sinned
   wrong:
     - That a king is above the Law
     - That the fault lay with Joab
@@ -443,7 +443,7 @@
   level: 2
   prompt: >-
     What did David do with the water that three warriors risked their lives to fetch from Bethlehem?
-  answer: He poured it out to the Lord
+  answer: He offered it to God
   wrong:
     - He shared it among them
     - He gave it to the wounded

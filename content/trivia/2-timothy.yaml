@@ -34,7 +34,7 @@
 - id: 2-timothy-hymenaeus
   level: 3
   prompt: What error does Paul tell Timothy that Hymenaeus and Philetus are spreading?
-  answer: The resurrection has already happened
+  answer: The resurrection is past
   wrong:
     - Christ only seemed to have a body
     - Gentiles must all be circumcised

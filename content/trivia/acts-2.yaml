@@ -148,7 +148,7 @@
 - id: acts-scattered-preach
   level: 2
   prompt: What did the believers do when Saul’s persecution drove them from Jerusalem?
-  answer: Preached wherever they went
+  answer: Preached as they went
   wrong:
     - Hid in the desert caves
     - Appealed to the emperor

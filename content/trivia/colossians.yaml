@@ -34,7 +34,7 @@
 - id: colossians-nailed
   level: 3
   prompt: According to Colossians, what was cancelled and nailed to the cross?
-  answer: The record that stood against us
+  answer: The record against us
   wrong:
     - The promise made to Abraham
     - The sentence passed by Pilate

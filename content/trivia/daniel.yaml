@@ -67,7 +67,7 @@
 - id: daniel-music
   level: 2
   prompt: What was the signal for everyone to fall down and worship Nebuchadnezzar’s golden statue?
-  answer: The sound of musical instruments
+  answer: The sound of music
   wrong:
     - The lighting of a great fire
     - The raising of the sceptre

@@ -144,7 +144,7 @@
 - id: esther-sceptre
   level: 2
   prompt: How did the king show that Esther was welcome when she came to him unbidden?
-  answer: He held out his golden sceptre
+  answer: He held out his sceptre
   wrong:
     - He gave her his signet ring
     - He put his cloak around her
@@ -155,7 +155,7 @@
 - id: esther-sleepless
   level: 3
   prompt: In the Book of Esther, what did the king call for on a night when he could not sleep?
-  answer: The records of his reign
+  answer: The chronicles
   wrong:
     - The court musicians
     - The royal astrologers

@@ -419,7 +419,7 @@
 - id: exodus-unleavened
   level: 1
   prompt: Why was the bread that the Israelites baked on leaving Egypt unleavened?
-  answer: They had to leave in a hurry
+  answer: They left in a hurry
   wrong:
     - Their yeast had spoiled
     - Slaves were denied leaven

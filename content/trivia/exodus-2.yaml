@@ -12,7 +12,7 @@
 - id: exodus-jethro-advice
   level: 2
   prompt: What did Jethro advise when he saw Moses wearing himself out with the people’s disputes?
-  answer: Appoint able men as judges
+  answer: Appoint other judges
   wrong:
     - Settle each case by lot
     - Hear cases once a month
@@ -122,7 +122,7 @@
 - id: exodus-strangers
   level: 2
   prompt: What reason does the Law in Exodus give Israel for not oppressing a foreigner?
-  answer: They were once foreigners in Egypt
+  answer: They had been foreigners
   wrong:
     - A foreigner may be an angel
     - Foreigners enrich the land
@@ -398,7 +398,7 @@
 - id: exodus-glory-fills
   level: 2
   prompt: Why could Moses not enter the tabernacle when it was finished?
-  answer: The glory of the Lord filled it
+  answer: God’s glory filled it
   wrong:
     - He had not yet been purified
     - Only Aaron had the right
@@ -409,7 +409,7 @@
 - id: exodus-cloud-signal
   level: 2
   prompt: How did the Israelites in the desert know that it was time to move camp?
-  answer: The cloud rose from the tabernacle
+  answer: The cloud lifted
   wrong:
     - The manna failed for a day
     - The springs of water ran dry

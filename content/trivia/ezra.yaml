@@ -67,7 +67,7 @@
 - id: ezra-scribe
   level: 1
   prompt: Besides being a priest, what was Ezra?
-  answer: A scribe skilled in the Law
+  answer: A scribe of the Law
   wrong:
     - A commander of the army
     - A master of stonemasons

@@ -455,7 +455,7 @@
 - id: genesis-babel-motive
   level: 2
   prompt: What did the builders of Babel say they wanted from their city and tower?
-  answer: To make a name for themselves
+  answer: To become famous
   wrong:
     - To escape a second flood
     - To study the stars
@@ -523,7 +523,7 @@
 - id: genesis-lot-parting
   level: 2
   prompt: Why did Abraham and Lot go separate ways?
-  answer: Their herdsmen were quarrelling
+  answer: Their men quarrelled
   wrong:
     - Their wives were at odds
     - Pharaoh had ordered it

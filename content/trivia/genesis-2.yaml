@@ -574,7 +574,7 @@
 - id: genesis-joseph-prison
   level: 1
   prompt: Why was Joseph thrown into prison in Egypt?
-  answer: His master’s wife accused him falsely
+  answer: A woman accused him falsely
   wrong:
     - He refused to worship Egypt’s gods
     - He was caught trying to run away

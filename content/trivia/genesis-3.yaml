@@ -192,7 +192,7 @@
   level: 2
   prompt: >-
     What did the earth bring forth on the third day of creation, once the dry land had appeared?
-  answer: Plants and fruit trees
+  answer: Plants and trees
   wrong:
     - Cattle and reptiles
     - Birds and insects
@@ -280,7 +280,7 @@
 - id: genesis-noah-favour
   level: 1
   prompt: Why was Noah chosen to be saved from the Flood?
-  answer: He was just and walked with God
+  answer: He was a just man
   wrong:
     - He was the oldest man alive
     - He was a skilled shipwright
@@ -302,7 +302,7 @@
 - id: genesis-noah-covered
   level: 2
   prompt: What did Shem and Japheth do when they heard that Noah lay drunk in his tent?
-  answer: Walked in backwards and covered him
+  answer: Covered him with a cloak
   wrong:
     - Poured the rest of his wine away
     - Woke him and reproached him
@@ -313,7 +313,7 @@
 - id: genesis-lot-chooses
   level: 2
   prompt: Which land did Lot choose when Abraham offered him first choice?
-  answer: The plain of the Jordan
+  answer: The Jordan plain
   wrong:
     - The hills of Hebron
     - The coast of Gaza
@@ -347,7 +347,7 @@
   level: 2
   prompt: >-
     What did God tell Abraham, in a deep sleep, would befall his descendants for four hundred years?
-  answer: Slavery in a foreign land
+  answer: Slavery abroad
   wrong:
     - Wandering in a desert
     - War among the tribes
@@ -369,7 +369,7 @@
 - id: genesis-abraham-hospitality
   level: 2
   prompt: How did Abraham receive the three strangers who came to his tent?
-  answer: He hurried to give them a meal
+  answer: He gave them a meal
   wrong:
     - He asked them for a sign
     - He armed his servants
@@ -402,7 +402,7 @@
 - id: genesis-hagar-sent-away
   level: 2
   prompt: Why did Sarah demand that Hagar and her son be sent away?
-  answer: So that he would not be heir with Isaac
+  answer: So that Isaac alone was heir
   wrong:
     - Because Hagar had stolen from her
     - Because the wells were running dry
@@ -578,7 +578,7 @@
 - id: genesis-joseph-jailer
   level: 2
   prompt: How did the keeper of the Egyptian prison treat Joseph?
-  answer: He put him in charge of the prisoners
+  answer: He set him over the prisoners
   wrong:
     - He chained him in the deepest cell
     - He helped him send word to Jacob

@@ -12,7 +12,7 @@
 - id: habakkuk-write
   level: 3
   prompt: What was Habakkuk told to do with the vision that he had watched for?
-  answer: Write it plainly on tablets
+  answer: Write it on tablets
   wrong:
     - Seal it up until the end
     - Whisper it to the king

@@ -1,7 +1,7 @@
 - id: haggai-houses
   level: 2
   prompt: For what did Haggai reproach the people who had come back from exile?
-  answer: Living in fine houses while the Temple lay in ruins
+  answer: Leaving the house of God in ruins
   wrong:
     - Bringing the idols of Babylon home with them
     - Building up the walls while the poor went hungry

@@ -408,7 +408,7 @@
 - id: isaiah-fast
   level: 2
   prompt: According to Isaiah, what kind of fast does God choose?
-  answer: Freeing the oppressed and feeding the hungry
+  answer: Sharing one’s bread with the hungry
   wrong:
     - Bowing the head and lying in sackcloth
     - Going without bread until the sun has set

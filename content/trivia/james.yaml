@@ -34,7 +34,7 @@
 - id: james-doubter
   level: 2
   prompt: To what does James compare a person who doubts while praying?
-  answer: A wave driven by the wind
+  answer: A wave of the sea
   wrong:
     - A house built on sand
     - A lamp without oil
@@ -45,7 +45,7 @@
 - id: james-mirror
   level: 2
   prompt: Whom does James say a person resembles who hears the word but does not act on it?
-  answer: A man who forgets his own reflection
+  answer: A man who forgets his face
   wrong:
     - A farmer who sows but never reaps
     - A servant who buries his money

@@ -177,7 +177,7 @@
 - id: jeremiah-letter
   level: 2
   prompt: What did Jeremiah’s letter tell the exiles in Babylon to do?
-  answer: Settle down and pray for the city
+  answer: Settle down there
   wrong:
     - Rise up against their captors
     - Slip away by night to Egypt

@@ -111,7 +111,7 @@
 - id: job-silence
   level: 2
   prompt: What did Job’s friends do for the first seven days of their visit?
-  answer: Sat with him in silence
+  answer: Sat in silence
   wrong:
     - Offered sacrifices
     - Dressed his wounds

@@ -187,7 +187,7 @@
 - id: john-cana-mary-servants
   level: 1
   prompt: What did the mother of Jesus tell the servants at the wedding in Cana?
-  answer: To do whatever he told them
+  answer: To do as he told them
   wrong:
     - To buy more wine in town
     - To tell the bridegroom
@@ -211,7 +211,7 @@
 - id: john-cana-steward
   level: 2
   prompt: What surprised the steward of the feast at Cana?
-  answer: The best wine had been kept until last
+  answer: The best wine had come last
   wrong:
     - The guests had drunk so little wine
     - The bridegroom had left the table

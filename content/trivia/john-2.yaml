@@ -163,7 +163,7 @@
 - id: john-born-blind-why
   level: 2
   prompt: Why, according to Jesus, had the beggar in Jerusalem been born blind?
-  answer: So that God’s works might be shown in him
+  answer: So that God’s works might be seen
   wrong:
     - Because his parents had sinned gravely
     - Because of sins he would later commit
@@ -360,7 +360,7 @@
 - id: john-lazarus-called
   level: 1
   prompt: How did Jesus bring Lazarus out of the tomb?
-  answer: He called him in a loud voice
+  answer: He called out to him
   wrong:
     - He took him by the hand
     - He breathed upon his face

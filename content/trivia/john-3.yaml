@@ -62,7 +62,7 @@
 - id: john-greater-love
   level: 1
   prompt: What did Jesus name as the greatest love that anyone can have?
-  answer: To lay down one’s life for friends
+  answer: To die for one’s friends
   wrong:
     - To give one’s goods to the poor
     - To leave home for the Gospel

@@ -320,7 +320,7 @@
 - id: joshua-altar-witness
   level: 3
   prompt: Why did the eastern tribes say they had built a great altar by the Jordan?
-  answer: As a witness that they too served the Lord
+  answer: As a lasting witness
   wrong:
     - As a place for their own sacrifices
     - As a monument to the fallen

@@ -430,7 +430,7 @@
 - id: judges-samson-death
   level: 1
   prompt: How did Samson die?
-  answer: He pulled a building down on himself
+  answer: A building fell on him
   wrong:
     - He was shot by an archer
     - He was thrown from a city wall
@@ -507,7 +507,7 @@
 - id: judges-gideon-objection
   level: 2
   prompt: What objection did Gideon raise when he was told to save Israel?
-  answer: His family was the least in his tribe
+  answer: His family was lowly
   wrong:
     - He was too old to carry a sword
     - He had always been slow of speech

@@ -56,7 +56,7 @@
 - id: judith-husband
   level: 3
   prompt: How did Judith’s husband Manasseh die?
-  answer: Of the heat at the barley harvest
+  answer: Of the heat at harvest
   wrong:
     - Of a wound received in battle
     - Of a fall from his own roof

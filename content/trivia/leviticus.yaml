@@ -148,7 +148,7 @@
 - id: leviticus-blood-life
   level: 2
   prompt: Why does Leviticus forbid the eating of blood?
-  answer: The life of the flesh is in it
+  answer: Life is in it
   wrong:
     - It was the food of Egypt
     - It spreads disease

@@ -136,7 +136,7 @@
 - id: luke-mary-question
   level: 2
   prompt: What did Mary ask the angel at the Annunciation?
-  answer: How this could be, since she was a virgin
+  answer: How such a thing could come about
   wrong:
     - What name she was to give the child
     - Why she had been chosen above others
@@ -344,7 +344,7 @@
 - id: luke-why-bethlehem
   level: 1
   prompt: Why was Bethlehem the town to which Joseph went to be enrolled?
-  answer: He was of the family of David
+  answer: He was of David’s line
   wrong:
     - Mary’s parents lived there
     - The governor lived there
@@ -443,7 +443,7 @@
 - id: luke-simeon-promise
   level: 2
   prompt: What had the Holy Spirit revealed to Simeon?
-  answer: He would see the Christ before he died
+  answer: He would live to see Christ
   wrong:
     - He would have a son in his old age
     - He would one day be the high priest

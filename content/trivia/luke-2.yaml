@@ -196,7 +196,7 @@
 - id: luke-peter-sinful
   level: 2
   prompt: How did Simon Peter respond to the catch of fish that nearly sank two boats?
-  answer: He begged Jesus to leave him, a sinner
+  answer: He begged Jesus to leave
   wrong:
     - He offered Jesus half of the catch
     - He ran to tell the whole town

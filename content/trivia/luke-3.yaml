@@ -282,7 +282,7 @@
 - id: luke-receives-sinners
   level: 2
   prompt: What complaint about Jesus prompted his parables of the lost sheep and the lost coin?
-  answer: He welcomed sinners and ate with them
+  answer: He ate with sinners
   wrong:
     - He healed the sick on the sabbath
     - He spoke against the Temple
@@ -467,7 +467,7 @@
 - id: luke-great-chasm
   level: 2
   prompt: In the parable, why could Lazarus not go to cool the rich man’s tongue?
-  answer: A great chasm lay between them
+  answer: A chasm divided them
   wrong:
     - An angel guarded the gate
     - He could not hear him call

@@ -214,7 +214,7 @@
 - id: luke-agony-prayer
   level: 1
   prompt: What did Jesus add after asking the Father to take the cup from him?
-  answer: That the Father’s will be done
+  answer: That God’s will be done
   wrong:
     - That Judas be turned back
     - That Elijah be sent to him
@@ -262,7 +262,7 @@
 - id: luke-lord-looks
   level: 3
   prompt: According to Luke, what did Jesus do as the cock crowed after Peter’s denials?
-  answer: Turned and looked at Peter
+  answer: Turned to look at him
   wrong:
     - Called out Peter’s name
     - Bowed his head and wept

@@ -139,7 +139,7 @@
   prompt: >-
     In Mark, what did Jesus do when a leper knelt and said that he could make him clean if he
     willed?
-  answer: Reached out and touched him
+  answer: Touched him
   wrong:
     - Sent him to the Jordan
     - Anointed him with oil
@@ -225,7 +225,7 @@
 - id: mark-sabbath-grain
   level: 2
   prompt: What were the disciples doing on a sabbath walk that the Pharisees called unlawful?
-  answer: Plucking ears of grain
+  answer: Plucking grain
   wrong:
     - Gathering firewood
     - Drawing well water
@@ -350,7 +350,7 @@
 - id: mark-sower-thorns
   level: 2
   prompt: In the parable of the sower, what do the thorns stand for?
-  answer: Worldly cares and riches
+  answer: Worldly cares
   wrong:
     - Times of persecution
     - False teachers

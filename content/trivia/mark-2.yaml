@@ -38,7 +38,7 @@
   level: 2
   prompt: >-
     In Mark, why did Jesus pity the crowd that met him before the feeding of the five thousand?
-  answer: They were like sheep without a shepherd
+  answer: They were like untended sheep
   wrong:
     - They were like fatherless children
     - They were like reeds in the wind
@@ -265,7 +265,7 @@
   prompt: >-
     For what did the Son of Man come, as Jesus told the disciples who were angry with James and
     John?
-  answer: To serve and give his life for many
+  answer: To serve and to give his life
   wrong:
     - To restore the throne to Israel
     - To give each disciple a kingdom
@@ -303,7 +303,7 @@
 - id: mark-authority-question
   level: 3
   prompt: When asked by what authority he acted, what did Jesus ask in return?
-  answer: Whether John’s baptism was from heaven
+  answer: Where John’s baptism was from
   wrong:
     - Whether one may heal on the sabbath
     - Whose son the Christ was to be
@@ -352,7 +352,7 @@
 - id: mark-widow-mite
   level: 1
   prompt: Why did Jesus say that the poor widow had put more into the treasury than all the rest?
-  answer: She gave all she had to live on
+  answer: She gave all she had
   wrong:
     - She gave when no one saw her
     - She gave every single day

@@ -382,7 +382,7 @@
 - id: matthew-temptation-kingdoms
   level: 1
   prompt: What did the devil offer if Jesus would fall down and worship him?
-  answer: All the kingdoms of the world
+  answer: Every kingdom on earth
   wrong:
     - All the gold in the Temple
     - The office of high priest

@@ -164,7 +164,7 @@
 - id: matthew-fasting-face
   level: 2
   prompt: What does Jesus tell his disciples to do when they fast?
-  answer: Anoint the head and wash the face
+  answer: Wash their faces
   wrong:
     - Put on sackcloth and ashes
     - Stay indoors and keep silence
@@ -309,7 +309,7 @@
 - id: matthew-house-on-rock
   level: 2
   prompt: Who is like the wise man who built his house on rock?
-  answer: One who hears Jesus’ words and does them
+  answer: One who acts on the words of Jesus
   wrong:
     - One who learns the whole law by heart
     - One who stores grain against a famine

@@ -141,7 +141,7 @@
 - id: matthew-hidden-treasure
   level: 2
   prompt: In the parable, what does the man do after finding treasure hidden in a field?
-  answer: Sells all he has and buys the field
+  answer: Sells all to buy the field
   wrong:
     - Carries it home in the night
     - Takes it to the field’s owner
@@ -307,7 +307,7 @@
 - id: matthew-behind-me-satan
   level: 2
   prompt: Why did Jesus once call Peter “Satan”?
-  answer: Peter protested at his foretelling the Passion
+  answer: Peter objected to his Passion
   wrong:
     - Peter asked for the highest place
     - Peter wanted to call down fire on a village
@@ -424,7 +424,7 @@
 - id: matthew-divorce-moses
   level: 2
   prompt: Why, according to Jesus, did Moses allow divorce?
-  answer: Because of the people’s hardness of heart
+  answer: Because their hearts were hard
   wrong:
     - Because it had been so from the start
     - Because of the hardships of the desert

@@ -53,7 +53,7 @@
 - id: matthew-greatest-commandment
   level: 1
   prompt: Which commandment did Jesus call the greatest and the first?
-  answer: To love God with all one’s heart
+  answer: To love God wholly
   wrong:
     - To keep the sabbath day holy
     - To honour one’s parents
@@ -293,7 +293,7 @@
 - id: matthew-twelve-legions
   level: 3
   prompt: At his arrest, what did Jesus say his Father would send if he asked?
-  answer: More than twelve legions of angels
+  answer: Legions of angels
   wrong:
     - Chariots and horses of fire
     - Three days of thick darkness
@@ -305,7 +305,7 @@
 - id: matthew-false-witnesses
   level: 3
   prompt: What did two witnesses before Caiaphas claim that Jesus had said he could do?
-  answer: Destroy the Temple and rebuild it
+  answer: Destroy God’s Temple
   wrong:
     - Drive the Romans out of Judea
     - Change the law given to Moses
@@ -416,7 +416,7 @@
 - id: matthew-saints-raised
   level: 3
   prompt: Which wonder at the death of Jesus is told only by Matthew?
-  answer: Tombs opened and saints were raised
+  answer: The tombs were opened
   wrong:
     - The Jordan stopped in its course
     - Stars fell out of the sky
@@ -493,7 +493,7 @@
 - id: matthew-last-promise
   level: 2
   prompt: With what promise of Jesus does Matthew’s Gospel end?
-  answer: He will be with his disciples always
+  answer: He will be with us always
   wrong:
     - He will send another Advocate
     - He will wipe away every tear

@@ -1,7 +1,7 @@
 - id: micah-zion
   level: 3
   prompt: What did Micah say would happen to Zion because of its corrupt leaders?
-  answer: It would be ploughed like a field
+  answer: It would be ploughed up
   wrong:
     - It would sink beneath the sea
     - It would be split in two

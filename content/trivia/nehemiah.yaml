@@ -122,7 +122,7 @@
 - id: nehemiah-sabbath
   level: 2
   prompt: How did Nehemiah stop merchants from trading in Jerusalem on the Sabbath?
-  answer: He had the city gates shut
+  answer: He had the gates shut
   wrong:
     - He burned their stalls
     - He doubled their taxes

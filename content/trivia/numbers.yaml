@@ -178,7 +178,7 @@
 - id: numbers-year-for-day
   level: 3
   prompt: The years of Israel’s wandering were to match the number of what?
-  answer: The days spent scouting Canaan
+  answer: The days of scouting
   wrong:
     - The times they had grumbled
     - The days spent at Sinai

@@ -1,7 +1,7 @@
 - id: psalms-tree
   level: 1
   prompt: To what does the first psalm compare the man who delights in the law of the Lord?
-  answer: A tree planted by running water
+  answer: A tree by a stream
   wrong:
     - A house built upon rock
     - A city set on a hill

@@ -133,7 +133,7 @@
 - id: romans-creation-groans
   level: 2
   prompt: To what does Paul compare the groaning of all creation?
-  answer: The pains of childbirth
+  answer: Labour pains
   wrong:
     - A ship in a storm
     - An ox under the yoke

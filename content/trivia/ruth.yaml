@@ -122,7 +122,7 @@
 - id: ruth-handfuls
   level: 3
   prompt: What did Boaz tell his reapers to do for Ruth?
-  answer: Drop some grain on purpose
+  answer: Drop some grain
   wrong:
     - Carry her sheaves home
     - Pay her a reaper’s wage

@@ -23,7 +23,7 @@
 - id: titus-older-women
   level: 2
   prompt: What does Paul tell Titus the older women should teach the younger ones?
-  answer: To love their husbands and children
+  answer: To love their families
   wrong:
     - To read the law and the prophets
     - To prepare the dead for burial

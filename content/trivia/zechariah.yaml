@@ -100,7 +100,7 @@
 - id: zechariah-shepherd
   level: 1
   prompt: In words of Zechariah that Jesus quoted, what happens when the shepherd is struck?
-  answer: The sheep are scattered
+  answer: The sheep scatter
   wrong:
     - The wolves gather
     - The pastures wither

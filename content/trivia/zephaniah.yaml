@@ -23,7 +23,7 @@
 - id: zephaniah-rejoice
   level: 2
   prompt: What does Zephaniah tell Zion that the Lord in her midst will do?
-  answer: Rejoice over her with gladness
+  answer: Rejoice over her
   wrong:
     - Weigh her in his scales
     - Hide his face from her
