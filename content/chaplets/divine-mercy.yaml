@@ -5,10 +5,10 @@ about: >-
   Saint Faustina Kowalska, a Polish sister, wrote down this chaplet in Vilnius in 1935. It offers
   the Father the sacrifice of his Son, and is prayed on ordinary rosary beads, especially at the
   hour of the Lord’s death and beside the dying.
-source: traditional
+source: original
 note: >-
-  The order and the three repeated prayers are the customary ones. “O Blood and Water” and the
-  closing prayer are optional, and are worded for this app.
+  The chaplet’s own prayers are rendered from the Polish for this app, so they differ a little from
+  the English that you may know by heart. Use whichever words are familiar.
 prayers:
   - id: blood-and-water
     title: O Blood and Water
@@ -20,19 +20,19 @@ prayers:
     title: The Offering
     text:
       - >-
-        Eternal Father, I offer you the Body and Blood, Soul and Divinity of your dearly beloved
-        Son, our Lord Jesus Christ,
-      - in atonement for our sins and those of the whole world.
+        Father everlasting, to you I offer your most dear Son, our Lord Jesus Christ, his Body and
+        Blood, his Soul and Godhead,
+      - to make amends for our sins and for the sins of all the world.
   - id: plea
     title: The Plea for Mercy
     text:
-      - For the sake of his sorrowful Passion,
-      - have mercy on us and on the whole world.
+      - Because of his bitter Passion,
+      - be merciful to us and to all the world.
   - id: trisagion
     title: Holy God
     text:
       - >-
-        Holy God, Holy Mighty One, Holy Immortal One, have mercy on us and on the whole world.
+        Holy God, holy and strong, holy and immortal, take pity on us and on all the world.
   - id: trust
     title: Closing Prayer
     text:
