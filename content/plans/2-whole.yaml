@@ -7,7 +7,7 @@
     alongside it through the year. The four Gospels are spaced out among the letters, so that you
     return to the life of Christ in every season. No verse is left out.
   dayCount: 365
-  fingerprint: 3022f3b63094
+  fingerprint: cde580698d7e
   streams:
     - books:
         - Genesis to Judith
@@ -35,7 +35,7 @@
     kings to whom they preached, Ezekiel and Daniel come with the Exile, and the Maccabees lead up
     to the Gospels. Psalms and Proverbs are spread through both years.
   dayCount: 730
-  fingerprint: 284259a8d68f
+  fingerprint: 696c1bd0c82e
   streams:
     - books:
         - Genesis

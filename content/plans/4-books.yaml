@@ -60,7 +60,7 @@
     exile. This plan begins with those who preached under the threat of Assyria, passes through the
     fall of Jerusalem, and ends with the rebuilding of the Temple and the visions of Daniel.
   dayCount: 120
-  fingerprint: 47b27f5883e3
+  fingerprint: 8aed3360e1c3
   streams:
     - books:
         - Amos
