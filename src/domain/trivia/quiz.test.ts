@@ -31,7 +31,7 @@ test.each([
 
 test('a draw is ten different questions, as many of them unseen as can be', async () => {
   const question = fc.record({ level: fc.integer({ min: 1, max: 3 }), seen: fc.boolean() });
-  const lots = fc.infiniteStream(fc.double({ min: 0, max: 1, noNaN: true }));
+  const lots = fc.iterator(fc.double({ min: 0, max: 1, noNaN: true }));
   const property = fc.property(fc.array(question, { minLength: 10 }), lots, (drafts, lot) => {
     const pool = drafts.map((draft, index) => ({ ...draft, id: String(index) }));
     const seenIds = pool.filter(({ seen }) => seen).map(({ id }) => id);
