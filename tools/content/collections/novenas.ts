@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { NOVENA_GROUPS } from '../../../src/data/novenas/tables';
+import { NOVENA_GROUPS } from '../../../src/domain/novenas/novena';
 import { isCelebrationId } from '../authored/celebrations';
 import { citation } from '../authored/citation';
 import type { Collection } from '../authored/collection';

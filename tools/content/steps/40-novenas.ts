@@ -37,11 +37,15 @@ const fixedOrMovable = (feast: string | undefined) =>
     ? { ...feastColumns(feast), feastCelebrationId: null }
     : { feastMonth: null, feastDay: null, feastCelebrationId: feast ?? null };
 
+/** "Novena to the Holy Spirit" stands under H, beside "Novena of the Holy Cross". */
+const subjectOf = ({ title }: { title: string }) =>
+  title.replace(/^Novena (to|for|of|in) (the |an? )?/, '');
+
 export const step: ContentStep = {
   name: 'Novenas',
   async run(build) {
     const { sqlite } = build;
-    const novenas = alphabetically(await loadCollection(build, collection), ({ title }) => title);
+    const novenas = alphabetically(await loadCollection(build, collection), subjectOf);
     sqlite.exec(TABLES);
     insertRows(
       sqlite,
@@ -62,7 +66,8 @@ export const step: ContentStep = {
     );
     createSearchIndex(sqlite, 'novenaSearch', novenas, {
       title: ({ title }) => title,
-      needs: ({ needs }) => needs.join(', '),
+      // So that "novena for cancer" finds one whose title has no "for".
+      needs: ({ needs }) => `For ${needs.join(', ')}`,
     });
   },
 };

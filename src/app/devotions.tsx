@@ -1,0 +1,1 @@
+export { DevotionsScreen as default } from '../features/devotions/devotions-screen';

@@ -1,0 +1,1 @@
+export { NovenaDayScreen as default } from '../../../features/novenas/novena-day-screen';
