@@ -35,7 +35,7 @@
   patronage: [single mothers, penitents, homeless people]
   aliases: [Margherita da Cortona]
   bio: >-
-    A Tuscan farmer’s daughter, unhappy with her stepmother, Margaret ran off in her teens with a
+    A farmer’s daughter, unhappy with her stepmother, Margaret ran off in her teens with a
     young nobleman of Montepulciano. She lived with him for nine years and bore him a son, but he
     never married her. One day he failed to come home. The story goes that his dog led her to his
     murdered body in a wood.

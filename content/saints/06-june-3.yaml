@@ -335,7 +335,7 @@
     was healed and baptised by Ananias.
 
 
-    For some thirty years he carried the Gospel through Asia Minor and Greece, earning his keep as a
+    On three long journeys he carried the Gospel through Asia Minor and Greece, earning his keep as a
     tentmaker. He was flogged, stoned and shipwrecked, and worried constantly over the churches that
     he had founded. His letters to them are the oldest Christian writings that we have. They teach
     that we are saved by God’s grace through faith in Christ, that the baptised are one body, and

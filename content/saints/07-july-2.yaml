@@ -79,8 +79,8 @@
 
 
     Louis moved the family to Lisieux and gave his daughters to God one after another. Then strokes
-    clouded his mind, and he spent three years in an asylum at Caen before coming home to die. In
-    2015 they became the first husband and wife to be canonised together.
+    clouded his mind, and he spent three years in an asylum at Caen before returning to his family.
+    In 2015 they became the first husband and wife to be canonised as a couple.
   prayer: >-
     Saints Louis and Zélie, you knew the cares of a business, the graves of children, cancer and a
     failing mind. Pray for our families in whichever of these we meet, and keep tenderness alive in
