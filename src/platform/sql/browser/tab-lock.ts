@@ -1,7 +1,9 @@
 const LOCK_NAME = 'databases';
 
-/** On a reload, the page that is leaving may hold the lock for a moment longer. */
-const HANDOVER_MS = 1500;
+/** On a reload, the page that is leaving holds the lock a little longer, or long on a busy device. */
+const HANDOVER_MS = 8000;
+
+const otherTabs = new BroadcastChannel(LOCK_NAME);
 
 function hold(options: LockOptions): Promise<boolean> {
   return new Promise((resolve, reject) => {
@@ -15,9 +17,15 @@ function hold(options: LockOptions): Promise<boolean> {
 }
 
 /** Holds the lock until the page closes. False if another tab has it. */
-export function takeTabLock(): Promise<boolean> {
+export async function takeTabLock(): Promise<boolean> {
+  // A tab that is staying answers, and there is then no point in waiting.
+  const waiting = new AbortController();
+  otherTabs.onmessage = ({ data }) => data === 'held' && waiting.abort();
+  otherTabs.postMessage('wanted');
+  setTimeout(() => waiting.abort(), HANDOVER_MS);
+
   // A busy page can time out on a lock that is free, so the time limit never has the last word.
-  return hold({ signal: AbortSignal.timeout(HANDOVER_MS) }).catch(() =>
-    hold({ ifAvailable: true }),
-  );
+  const held = await hold({ signal: waiting.signal }).catch(() => hold({ ifAvailable: true }));
+  if (held) otherTabs.onmessage = () => otherTabs.postMessage('held');
+  return held;
 }
