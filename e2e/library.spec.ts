@@ -13,7 +13,8 @@ async function openLibrary(page: Page, shelf: RegExp) {
   await skipOnboarding(page);
   await page.getByRole('tab', { name: 'Library' }).click();
   await expect(heading(page, 'Library')).toBeVisible();
-  await press(page, shelf);
+  // Today stays in the page behind this tab, and has the same saint.
+  await button(page, shelf).last().click();
 }
 
 test('the saint of the day leads to a life, and its prayer is recorded', async ({ page }) => {

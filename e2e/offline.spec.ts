@@ -63,8 +63,18 @@ test('after one visit, the Bible, Saints, Dictionary and Trivia load with the ne
   await page.close();
   const later = await context.newPage();
   await expectJonah(later);
-  const fonts = await later.evaluate(() => [...document.fonts].map((font) => font.status));
+  const fonts = await later.evaluate(() =>
+    Array.fromAsync(document.fonts, async (font) => (await font.load()).status),
+  );
   expect(new Set(fonts)).toEqual(new Set(['loaded']));
+
+  await later.goto('/saints/jude');
+  await expect(later.getByText(/Thaddeus/).first()).toBeVisible();
+  await later.goto('/dictionary/alb');
+  await expect(later.getByText(/white/).first()).toBeVisible();
+  await later.goto('/trivia');
+  await button(later, /^(Begin|Start)/).click();
+  await expect(later.getByRole('group', { name: 'Answers' }).getByRole('button')).toHaveCount(4);
 });
 
 test('it can be installed, asks to persist, and caches every file but the texts', async ({
