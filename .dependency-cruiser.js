@@ -59,7 +59,7 @@ const rules = [
     name: 'domain-is-pure',
     comment: 'The rules know no React, SQL or device.',
     from: { path: folders('domain'), pathNot: TESTS },
-    to: { path: 'node_modules/', pathNot: 'node_modules/(date-fns|valibot|htmlparser2|nanoid)/' },
+    to: { path: 'node_modules/', pathNot: 'node_modules/(valibot|htmlparser2|nanoid)/' },
   },
   {
     name: 'app-ships-no-tooling',

@@ -44,7 +44,7 @@ function chanceOfKeeping(schedule: Schedule, day: Day): number {
   return schedule.times / (schedule.kind === 'weekly' ? 7 : 30);
 }
 
-interface History {
+export interface History {
   lastDay: Day;
   days: number;
   habits?: number;
