@@ -10,7 +10,7 @@ introduction: >-
   novena suits those who are too ill, frightened or distracted for long prayers, and those who wish
   to honour a name so often misused. The memorial falls on January 3.
 prayer: >-
-  Jesus, your name was brought from heaven by an angel and first spoken on earth by those who loved
+  Jesus, your name was brought from heaven by an angel and first spoken over you by those who loved
   you most. I thank you that I am allowed to use it. Be to me what it means: save me from my sins,
   and help me in the need for which I call on you now. Let it come to my lips when I am tempted,
   when I am glad and when I wake afraid. If I should forget every other word, leave me this one.

@@ -5,11 +5,12 @@ needs: [conversion of a loved one, protection, special favour, confidence, illne
 saint: mary
 feast: 11-27
 introduction: >-
-  In 1830 Catherine Labouré, a novice of the Daughters of Charity in the Rue du Bac in Paris, saw
-  Our Lady and was shown the design for a medal. The first were struck in 1832, during an epidemic
-  of cholera, and so many cures and conversions were reported that people began to call it
-  miraculous. The medal has no power of its own; it is a small sign of trust in Mary’s prayer. This
-  novena reads its two sides, and is often offered for someone’s healing or return to God.
+  In 1830 Catherine Labouré, a novice of the Daughters of Charity in the Rue du Bac in Paris, told
+  her confessor of a private revelation: she had seen Our Lady and been shown the design for a
+  medal. The first were struck in 1832, during an epidemic of cholera, and so many cures and
+  conversions were reported that people began to call it miraculous. The medal has no power of its
+  own; it is a small sign of trust in Mary’s prayer. This novena reads its two sides, and is often
+  offered for someone’s healing or return to God.
 prayer: >-
   Mary, conceived without sin, you showed yourself to Saint Catherine with your hands open and full
   of light. I turn to you with the confidence that you asked for. Obtain from your Son the graces I

@@ -5,12 +5,12 @@ needs: [conversion, peace, war, lapsed family, sick children, the Pope]
 saint: our-lady-of-fatima
 feast: 05-13
 introduction: >-
-  In 1917, while Europe was at war, three shepherd children saw Our Lady six times near Fatima in
-  Portugal. They were Lúcia dos Santos, aged ten, and her younger cousins Francisco and Jacinta
-  Marto. She asked for the daily Rosary, for penance, and for prayer for sinners and for peace. The
-  local bishop declared the visions worthy of belief in 1930. They add nothing to the Gospel, and
-  repeat its call to conversion. People pray this novena for the world, and for those they love who
-  have drifted from God.
+  In 1917, while Europe was at war, three shepherd children told of seeing Our Lady six times near
+  Fatima in Portugal. They were Lúcia dos Santos, aged ten, and her younger cousins Francisco and
+  Jacinta Marto. She asked for the daily Rosary, for penance, and for prayer for sinners and for
+  peace. The local bishop declared the visions worthy of belief in 1930. They are private
+  revelations, which add nothing to the Gospel and repeat its call to conversion. People pray this
+  novena for the world, and for those they love who have drifted from God.
 prayer: >-
   Our Lady of Fatima, you came in a time of slaughter and asked three children for their help. Let
   me offer mine. Pray that my own heart may be converted first, and that I may bear the day’s

@@ -6,11 +6,11 @@ saint: our-lady-of-guadalupe
 feast: 12-12
 introduction: >-
   In December 1531, ten years after the Spanish conquest of Mexico, Our Lady appeared on Tepeyac
-  hill to Juan Diego, a native convert. The story is handed down in a Nahuatl account, the Nican
-  Mopohua, which this novena follows. It tells how she spoke his language, asked for a church, and
-  left her image on his cloak, or tilma. Millions visit it each year. She is patroness of the
-  Americas, and is invoked for unborn children, for migrants and for all who are made to feel of no
-  account.
+  hill to Juan Diego, a native convert. The story of this private revelation is handed down in a
+  Nahuatl account, the Nican Mopohua, which this novena follows. It tells how she spoke his
+  language, asked for a church, and left her image on his cloak, or tilma. Millions visit it each
+  year. She is patroness of the Americas, and is invoked for unborn children, for migrants and for
+  all who are made to feel of no account.
 prayer: >-
   Holy Mary of Guadalupe, Mother of the true God, you asked for a house where you could listen to
   your children’s troubles. I have come to tell you mine. Hold me and those I love in the fold of

@@ -5,12 +5,13 @@ needs: [Ireland, emigrants, healing, hard times, losing a home, old age, no word
 saint: mary
 feast: 08-17
 introduction: >-
-  On the wet evening of August 21, 1879, people in the village of Knock, County Mayo, saw Our Lady,
-  Saint Joseph and Saint John at the gable of their church, beside an altar on which stood a Lamb
-  before a cross, with angels about it. The sight lasted some two hours, and not a word was spoken.
-  Fifteen witnesses gave evidence to a Church inquiry, which found it trustworthy. Knock is now
-  Ireland’s national Marian shrine, with its feast on August 17. The sick, the hard pressed and
-  those far from home turn there.
+  On the wet evening of August 21, 1879, people in the village of Knock, County Mayo, reported
+  seeing Our Lady, Saint Joseph and Saint John at the gable of their church, beside an altar on
+  which stood a Lamb before a cross, with angels about it. The sight lasted some two hours, and not
+  a word was spoken. Fifteen witnesses gave evidence to a Church inquiry, which found it
+  trustworthy; like any private revelation, it adds nothing to the faith. Knock is now Ireland’s
+  national Marian shrine, with its feast on August 17. The sick, the hard pressed and those far from
+  home turn there.
 prayer: >-
   Our Lady of Knock, you came in the rain to a people who had buried their dead and parted with
   their children, and you stood among them and prayed. Stand by me now. You know what I need, even

@@ -8,9 +8,9 @@ introduction: >-
   Between February 11 and July 16, 1858, Bernadette Soubirous, a poor and sickly girl of fourteen,
   saw a young lady eighteen times in a grotto outside Lourdes, in the French Pyrenees. The Lady
   asked for prayer and penance, and showed her a spring. The bishop recognised the apparitions in
-  1862, and the sick have been coming ever since. A few are cured; many more go home with new
-  courage. This novena follows Bernadette’s story, and is prayed above all for healing of body and
-  soul.
+  1862, though no Catholic is bound to believe a private revelation. The sick have been coming ever
+  since. A few are cured; many more go home with new courage. This novena follows Bernadette’s
+  story, and is prayed above all for healing of body and soul.
 prayer: >-
   Our Lady of Lourdes, you came to a child who was short of breath and short of bread, and you
   smiled at her. I come to your grotto in spirit, among all the sick who gather there. Ask your Son

@@ -111,10 +111,10 @@ days:
     citation: Psalm 24:3-6
     meditation: >-
       In July 1794, on the day after this feast, sixteen Carmelites of Compiègne climbed the
-      scaffold in Paris, singing. Each first renewed her vows and kissed a tiny statue of the Virgin
-      in the prioress’s hand. Years of unremarkable fidelity had made them ready. Carmel has always
-      trusted Mary for the last part of the ascent, and for her prayers during whatever cleansing
-      remains beyond it.
+      scaffold in Paris, singing. They renewed their vows, and each, it is told, kissed a tiny
+      statue of the Virgin in the prioress’s hand. Years of unremarkable fidelity had made them
+      ready. Carmel has always trusted Mary for the last part of the ascent, and for her prayers
+      during whatever cleansing remains beyond it.
     prayer: >-
       Our Lady of Mount Carmel, remember my petition, and remember me on the day I die. Pray for the
       souls who are still being purified, that we may stand together in God’s holy place. Amen.

@@ -14,8 +14,8 @@ prayer: >-
   Saint Benedict, father of monks, you built a house of peace while the world around you was falling
   down. Take me as one of your beginners. By the cross in which you trusted, pray that I and my
   household may be kept from evil, and that what troubles me now may be set in order by God. Teach
-  me to listen, to work, and to stay when I would like to run. May I prefer nothing whatever to
-  Christ, and may he bring us all together to everlasting life. Amen.
+  me to listen, to work, and to stay when I would like to run. May I put nothing before Christ, and
+  may he lead us, side by side, into the life that has no end. Amen.
 prayerSource: original
 days:
   - theme: Listen
@@ -58,8 +58,8 @@ days:
     citation: Genesis 33:13-14
     meditation: >-
       Benedict gives the abbot these words of Jacob to remember: if the flocks are overdriven they
-      will all die in a day. Things should be so arranged that the strong have something to long for
-      and the weak nothing to run from. He even has the opening psalm said slowly, for the sake of
+      will all die in a day. Things should be so arranged that the strong are left wanting more and
+      the weak are not frightened off. He even has the opening psalm said slowly, for the sake of
       those who are late. Many of our resolutions fail because they were made for somebody else, who
       needs less sleep. A small rule that is kept will carry you further.
     prayer: >-

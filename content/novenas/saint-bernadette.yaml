@@ -23,9 +23,9 @@ days:
     meditation: >-
       Her father had lost his mill, and had been locked up on suspicion of stealing flour for no
       better reason than that he was poor. Six of them lived in one damp room that had been judged
-      unfit for prisoners. A small brother was found eating candle wax in the church. Yet they said
-      their prayers together every night. When Mary came to Lourdes she chose a child from the kind
-      of lodging that she remembered.
+      unfit for prisoners. A woman of the town remembered finding a small brother eating candle wax
+      in the church. Yet they said their prayers together every night. When Mary came to Lourdes she
+      chose a child from the kind of lodging that she remembered.
     prayer: >-
       Saint Bernadette, pray for families in cold and crowded rooms, and parents ashamed that they
       cannot provide. Ask for them food, fair treatment and peace with one another. Amen.

@@ -57,11 +57,11 @@ days:
   - theme: On two feet
     citation: 1 John 4:20-21
     meditation: >-
-      After three years of solitude Christ told her to go and have dinner with her family. She wept,
-      thinking that she was being sent away from him. He explained that love has two commandments,
-      and that he wanted her to walk on both feet. Later she understood why. We can never love God
-      first or for nothing, as he has loved us, so he gives us a neighbour, whom we can see, and
-      counts that love as paid to himself.
+      After three years of solitude, her confessor relates, Christ told her to go and have dinner
+      with her family. She wept, thinking that she was being sent away from him. He explained that
+      love has two commandments, and that he wanted her to walk on both feet. Later she understood
+      why. We can never love God first or for nothing, as he has loved us, so he gives us a
+      neighbour, whom we can see, and counts that love as paid to himself.
     prayer: >-
       Lord, I find you easier than the people downstairs. When they interrupt my prayers, help me to
       get up and go, and to meet you there. Amen.

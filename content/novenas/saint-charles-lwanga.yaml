@@ -71,11 +71,12 @@ days:
   - theme: Kizito’s hand
     citation: Ecclesiastes 4:9-10
     meditation: >-
-      The youngest, a cheerful boy of about fourteen, had been pestering the priests for baptism. On
-      the last night Charles baptised him in secret. Kizito was afraid that his nerve would fail,
-      and it is remembered that Charles had made him a promise: when the time came they would take
-      each other by the hand and go together. He did not tell him that there was nothing to fear.
-      Ecclesiastes knows that courage is often something which two people have between them.
+      The youngest, a cheerful boy of about fourteen, had been pestering the priests for baptism.
+      Hours before they were condemned, Charles baptised him in secret. Kizito was afraid that his
+      nerve would fail, and it is remembered that Charles had made him a promise: when the time came
+      they would take each other by the hand and go together. He did not tell him that there was
+      nothing to fear. Ecclesiastes knows that courage is often something which two people have
+      between them.
     prayer: >-
       Saint Kizito, I am not sure that I can face what is coming. Ask God to give me a hand to hold,
       and to show me who needs mine. Amen.
@@ -110,9 +111,9 @@ days:
     meditation: >-
       Charles was taken aside and burned slowly, apart from the rest. He is reported to have told
       his executioner that it was as though water were being poured on him, and to have wished that
-      the man might become a Christian. His last word was “Katonda”, God. From the great pyre the
-      guards heard a murmur of prayer. The flames did burn them, and we should not pretend
-      otherwise. What held was the heart of the promise: I will be with you.
+      the man might become a Christian. He is said to have died calling on Katonda, God. From the
+      great pyre the guards heard a murmur of prayer. The flames did burn them, and we should not
+      pretend otherwise. What held was the heart of the promise: I will be with you.
     prayer: >-
       Lord, be with those who will suffer for your name today, in places that I never hear of. Be
       with me in my lesser trial, and have mercy on all persecutors. Amen.

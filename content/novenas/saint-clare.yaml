@@ -106,10 +106,10 @@ days:
     citation: Psalm 139:7-10
     meditation: >-
       Everyone had gone down to the night office, and Clare lay alone, as ill as she had been for
-      years. She sighed, and pointed out to the Lord that she had been left by herself. Then she
-      heard the organ and the friars’ singing from the church of Saint Francis across the town, and
-      saw the crib. The psalm finds God in the heights and beyond the sea. A bedroom is not too far
-      for him.
+      years. She sighed, and pointed out to the Lord that she had been left by herself. Then, she
+      told the sisters, she heard the organ and the friars’ singing from the church of Saint Francis
+      across the town, and saw the crib. The psalm finds God in the heights and beyond the sea. A
+      bedroom is not too far for him.
     prayer: >-
       Saint Clare, remember those who follow Mass on a screen, or cannot follow it at all. Ask Jesus
       to come to them, and to prompt someone to visit. Amen.

@@ -120,7 +120,7 @@ days:
       He died in another friar’s cell, wearing another friar’s habit. Seeing the brothers in tears,
       he told them not to cry, because he would be more useful to them where he was going than he
       had ever been here. The apostle in this letter is also about to fold his tent, and is also
-      thinking of how to help afterwards. Dominicans still sing an antiphon that reminds their
+      thinking of how to help afterwards. Dominicans still sing a responsory that reminds their
       founder of what he said and asks him to keep his word.
     prayer: >-
       Saint Dominic, I make bold to remind you too. Go on working for those whom I have brought to

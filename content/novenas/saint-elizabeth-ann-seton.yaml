@@ -48,9 +48,9 @@ days:
     meditation: >-
       They sailed to Italy to save William’s lungs, and on arrival were locked for weeks in a stone
       room with the wind blowing through it. The voyage meant to cure him was killing him. She
-      warmed him, read him the Psalms, and skipped with a rope alongside their eight-year-old to
-      keep off the cold. He had never been very religious, but there he turned to God. He died soon
-      after their release. All that water had not quenched anything.
+      warmed him and read him the Psalms, while their eight-year-old skipped to keep off the cold.
+      He had never been very religious, but there he turned to God. He died soon after their
+      release. All that water had not quenched anything.
     prayer: >-
       Lord, strengthen those who are nursing a husband or wife. When a decision made in love turns
       out badly, spare them self-reproach, and fill the time that is left. Amen.

@@ -8,9 +8,9 @@ introduction: >-
   Helena Kowalska, a Polish housemaid with barely three years of school, became Sister Faustina and
   served her convents as cook, gardener and doorkeeper. From 1931 she understood that Jesus was
   asking her to remind the world of his mercy, and she recorded what she saw and heard in a diary.
-  She died in Kraków in 1938, aged thirty-three, and was canonised in 2000. This is a different
-  prayer from the Divine Mercy novena that begins on Good Friday: it follows her own life, to learn
-  from her how trust is lived.
+  These are private revelations, which no Catholic is bound to believe. She died in Kraków in 1938,
+  aged thirty-three, and was canonised in 2000. This is a different prayer from the Divine Mercy
+  novena that begins on Good Friday: it follows her own life, to learn from her how trust is lived.
 prayer: >-
   Saint Faustina, among the saucepans and at the convent gate you came to know how much God longs to
   be trusted. I find it hard to trust him, both with my sins and with the matter that weighs on me
@@ -23,10 +23,10 @@ days:
     citation: Luke 9:61-62
     meditation: >-
       Her parents had refused to let her enter a convent, so Helena tried to forget about it, bought
-      nice clothes and went out. In the middle of a dance she saw the suffering Christ beside her,
-      asking how long she meant to keep him waiting. She slipped away to the cathedral, and soon
-      afterwards took the train to Warsaw with the dress that she wore. Like the man in the Gospel,
-      she had been saying, “Yes, but not yet.”
+      nice clothes and went out. In the middle of a dance she saw, as she tells it, the suffering
+      Christ beside her, asking how long she meant to keep him waiting. She slipped away to the
+      cathedral, and soon afterwards took the train to Warsaw with the dress that she wore. Like the
+      man in the Gospel, she had been saying, “Yes, but not yet.”
     prayer: >-
       Saint Faustina, there is something that I have long known God wants of me. Pray that I may
       stop filling the silence, and take the first practical step. Amen.
@@ -48,8 +48,8 @@ days:
     meditation: >-
       As a novice she dreaded draining the great pot of potatoes. It was too heavy for her, she
       spilled them, and when she hung back the sisters thought her unwilling. At last she told God
-      about it. She relates that the next evening she lifted it easily, and for a moment saw it full
-      of roses. No difficulty was too silly to mention to him, it seemed, and kitchen work done from
+      about it. She relates that the next time she lifted it easily, and for a moment saw it full of
+      roses. No difficulty was too silly to mention to him, it seemed, and kitchen work done from
       the heart was received as Paul says it is.
     prayer: >-
       Jesus, you know the small task that I dread, though I would be embarrassed to tell anyone

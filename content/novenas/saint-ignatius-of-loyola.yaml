@@ -119,8 +119,8 @@ days:
     meditation: >-
       The Exercises end with counting up God’s gifts, and then offering everything back: liberty,
       memory, understanding and will. Like David, we can only give what came from his hand. Ignatius
-      was once asked how he would feel if the Society, his life’s work, were dissolved like salt in
-      water. He thought that he would need a quarter of an hour in prayer to be at peace. We may
+      once asked himself how he would feel if the Society, his life’s work, were dissolved like salt
+      in water. He thought that he would need a quarter of an hour in prayer to be at peace. We may
       need much longer, and can make the offering before we feel it.
     prayer: >-
       Lord, all that I have was yours first, even the thing for which I have been praying. I put it

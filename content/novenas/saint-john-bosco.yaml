@@ -54,7 +54,7 @@ days:
       Father, it is not your will that one of them should be lost. Go after the young person in
       custody, on drugs or gone from home, and have a friend waiting. Amen.
 
-  - theme: Can you whistle
+  - theme: Can you whistle?
     citation: Mark 9:36-37
     meditation: >-
       A sacristan was chasing out a young bricklayer who did not know how to serve Mass. Don Bosco

@@ -23,9 +23,9 @@ days:
     meditation: >-
       His father is said to have been disowned for marrying a poor weaver, and he died when John was
       small. The boy knew hunger, and as a youth worked in a hospital for the poorest and most
-      shunned of the sick, washing them and begging for them in the streets. As prior he would cook
-      for an ailing friar and feed him himself. Before we follow him up the mountain, it helps to
-      know that he first met Christ where Christ said that he would be.
+      shunned of the sick, washing them and begging for them in the streets. As prior he would nurse
+      an ailing friar himself. Before we follow him up the mountain, it helps to know that he first
+      met Christ where Christ said that he would be.
     prayer: >-
       Saint John, keep my search for God from turning into an interest in myself. When I cannot find
       him in prayer, send me to someone who needs a visit. Amen.

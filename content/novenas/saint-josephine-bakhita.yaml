@@ -94,10 +94,10 @@ days:
     citation: Isaiah 42:2-3
     meditation: >-
       At Schio people stared at the first African whom they had seen, and children wondered whether
-      her colour would rub off. She bore it with humour, warmed the plates in winter so that the
-      girls’ food would be hot, and laid her hand on each small head that came through the door.
-      Troubled mothers began to linger there. She had been shouted at for years, and everyone
-      remembered her quiet voice. Like the Lord’s servant, she knew how to handle a bruised reed.
+      her colour would rub off. She bore it with humour, took great trouble over the girls’ meals,
+      and laid her hand on each small head that came through the door. Troubled mothers began to
+      linger there. She had been shouted at for years, and everyone remembered her quiet voice. Like
+      the Lord’s servant, she knew how to handle a bruised reed.
     prayer: >-
       Lord, let the harshness that I have received stop with me. Make me someone with whom
       frightened people feel safe. Amen.

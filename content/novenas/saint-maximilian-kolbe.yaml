@@ -19,7 +19,7 @@ prayer: >-
   of me I may be ready. Amen.
 prayerSource: original
 days:
-  - theme: What will become of you
+  - theme: What will become of you?
     citation: Luke 1:66
     meditation: >-
       After some piece of mischief his exasperated mother asked what would become of him. The boy
@@ -59,10 +59,10 @@ days:
     citation: Acts 16:9-10
     meditation: >-
       Like Paul crossing to Macedonia, he set out for Japan in 1930 as soon as he felt called, with
-      no money and no Japanese. A month after landing he had a magazine in print. The only plot he
-      could afford lay on a steep slope facing away from the centre of Nagasaki, and people thought
-      it a poor choice. In 1945 the mountain shielded it from the atomic bomb, and the friars were
-      there to take in orphans.
+      no money and no Japanese. A month after landing he had a magazine in print. He bought a cheap
+      plot on a steep slope at the edge of Nagasaki, and it is said that people thought it a poor
+      choice. In 1945 the hills shielded it from the atomic bomb, and the friars were there to take
+      in orphans.
     prayer: >-
       Lord, I have had to settle for what looks like second best. Use it for some good that I cannot
       foresee, even if I am not there to see it. Amen.
@@ -79,7 +79,7 @@ days:
       Saint Maximilian, pray for all who have been driven from home. When something I have built is
       taken away, help me to see who could be sheltered in what remains. Amen.
 
-  - theme: Do you believe in this
+  - theme: Do you believe in this?
     citation: John 18:22-23
     meditation: >-
       A cellmate in Warsaw’s Pawiak prison recalled that a guard seized the crucifix on the friar’s

@@ -118,10 +118,10 @@ days:
     citation: Philippians 4:4-5
     meditation: >-
       On Corpus Christi in 1595, nearly eighty, he heard confessions from early morning and sang the
-      Gloria at his Mass out of sheer happiness. He saw visitors all day, and his doctor said that
-      he had not looked so well for years. At bedtime he remarked, “Last of all, one has to die,”
-      and in the night he did. Paul gives a short reason for rejoicing always: the Lord is near.
-      Philip had never had any other, and that evening he was nearer.
+      Gloria at his Mass out of sheer happiness. He saw visitors all day, and seemed in perfect
+      health. At bedtime, his biographer says, he remarked, “Last of all, one has to die,” and in
+      the night he did. Paul gives a short reason for rejoicing always: the Lord is near. Philip had
+      never had any other, and that evening he was nearer.
     prayer: >-
       Dear Saint Philip, you used to say that nobody becomes a saint in four days, and I have not
       managed it in nine. Keep me going cheerfully, all the way to paradise. Amen.

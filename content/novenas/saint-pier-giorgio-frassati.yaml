@@ -57,11 +57,12 @@ days:
   - theme: Returning the visit
     citation: 1 John 4:19-21
     meditation: >-
-      To get to early Mass without waking the household, he had the gardener tug a rope that hung
-      from his window. Later in the day he climbed stinking staircases with coal and medicine. He
-      explained the connection as a matter of manners: Jesus visited him every morning in Communion,
-      and he returned the call in the only way that he could, by visiting the poor. Saint John has
-      the same order of events. God loves first, and our reply is delivered to our brother.
+      In the country, to get to early Mass without waking the household, he had the gardener tug a
+      rope that hung from his window. In Turin he climbed stinking staircases with coal and
+      medicine. He explained the connection as a matter of manners: Jesus visited him every morning
+      in Communion, and he returned the call in the only way that he could, by visiting the poor.
+      Saint John has the same order of events. God loves first, and our reply is delivered to our
+      brother.
     prayer: >-
       Jesus, you have come to me so many times, and I owe you a visit. Tell me at which address I
       shall find you. Amen.
@@ -70,7 +71,7 @@ days:
     citation: Philippians 1:3-5
     meditation: >-
       He and his friends founded a society, the Tipi Loschi or Shady Characters, with absurd titles
-      and mock proclamations. He sang loudly and out of tune, and made apple-pie beds. Under the
+      and mock proclamations. He sang loudly and out of tune, and played practical jokes. Under the
       nonsense lay a serious plan. He knew that jobs and marriages would soon scatter them, and
       wanted them tied by something that distance could not cut, a promise to pray for each other.
       Paul, in prison and far from his favourite people, kept hold of them in the same way.
