@@ -80,7 +80,7 @@ days:
       to him offers no argument. There is a touch, some bread and water, more sleep, and then the
       same again, because the journey is long. Illness of the mind is real illness, and bodily
       sickness often brings it along. It deserves the same practical gentleness, and should be told
-      to someone who can help.
+      to someone who can help. If you feel as Elijah did, tell someone today.
     prayer: >-
       God of Elijah, come to those who are depressed, tormented or confused. Keep them safe, give
       them the words to ask for help, and send them people who will return a second time. Amen.

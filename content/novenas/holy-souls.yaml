@@ -73,7 +73,8 @@ days:
       off to hear, would have gone home with quite the wrong idea of how he ended.
     prayer: >-
       Jesus, remember those who were taken in a moment, and those who could not bear to live. You
-      were nearer to them than anyone knew. Bring them into your kingdom. Amen.
+      were nearer to them than anyone knew. Bring them into your kingdom. Keep alive all who are in
+      such distress today, and give them the courage to tell someone. Amen.
 
   - theme: Those with whom we were not at peace
     citation: Colossians 3:12-13

@@ -6,9 +6,9 @@ introduction: >-
   This novena is for anyone whose mind will not rest, whether there is a plain reason or none that
   you can find. Anxiety is no sin and no proof of weak faith. It is often an illness, and seeing a
   doctor or counsellor, or taking what they prescribe, goes well with prayer. If you ever feel
-  unable to stay safe, tell someone or call the emergency services at once. Nothing here has to be
-  done perfectly: if you miss a day or lose the thread, simply carry on, with no need to repeat
-  anything.
+  unable to stay safe, tell someone or call the emergency services at once. Chest pain that is new
+  to you also needs a doctor at once. Nothing here has to be done perfectly: if you miss a day or
+  lose the thread, simply carry on, with no need to repeat anything.
 prayer: >-
   Father, I am afraid, and I am tired of being afraid. You know what I keep turning over, and the
   dread that has no name. I cannot make myself calm, so I come to you as I am. Look after the people

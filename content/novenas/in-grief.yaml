@@ -7,7 +7,8 @@ introduction: >-
   life or before birth. Faith in the resurrection does not spare us from mourning, and the Bible is
   full of people who loved God and were broken by a death. Each day keeps company with one of them,
   or with their words. Grief follows no timetable and will not be over in nine days. Take them as
-  slowly as you need, and let someone you trust know how you are.
+  slowly as you need, and let someone you trust know how you are. If you begin to think of ending
+  your own life, tell someone at once, or call a crisis line or the emergency services.
 prayer: >-
   God of all consolation, someone I love has died, and I do not know how to live with it. You know
   the name, and all that it means to me. Keep that dear life safe in your mercy. Stay with me when I

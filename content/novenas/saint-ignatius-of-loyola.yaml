@@ -49,7 +49,8 @@ days:
       He confessed again, and again. It grew so bad that he was tempted to kill himself, and cried
       that he would follow a puppy if it could lead him to help. Release came when he saw where
       these thoughts were driving him, and resolved never to confess the past again. God had already
-      put it as far away as east from west. Such torment needs a wise confessor, and a doctor.
+      put it as far away as east from west. Such torment needs a wise confessor, and a doctor. If
+      your thoughts are going where his did, tell someone today.
     prayer: >-
       Father, you know that I am dust. At Saint Ignatius’s prayer, help me to leave forgiven things
       alone, even while I still feel uneasy. Amen.

@@ -98,7 +98,9 @@ days:
       river. The Curé stopped beside her in the crowd and said that between the bridge and the water
       there had been time for God’s mercy, and that she should pray for him. The Church prays with
       hope for those who have taken their own lives. The psalmist can think of no depth, and no
-      distant sea, where God’s hand is not there first.
+      distant sea, where God’s hand is not there first. This is comfort for those who mourn. If you
+      are thinking of ending your own life, God wants you to live: tell someone now, or call a
+      crisis line or the emergency services.
     prayer: >-
       Merciful God, I entrust to you those whose last moments I cannot know. Hold them, comfort all
       who loved them, and bring help tonight to anyone near despair. Amen.

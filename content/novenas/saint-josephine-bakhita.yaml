@@ -9,7 +9,9 @@ introduction: >-
   treated her with great cruelty. Brought to Italy, she came to know Christ, refused to be taken
   back, and was declared free in 1889. She lived for half a century as a Canossian sister, mostly at
   Schio, and died in 1947. Her feast is a day of prayer against human trafficking. These pages speak
-  of violence; if they touch wounds of your own, go gently, and leave any day that is too much.
+  of violence; if they touch wounds of your own, go gently, and leave any day that is too much. If
+  someone is harming or controlling you now, tell the police or a person you trust as soon as you
+  safely can.
 prayer: >-
   Saint Josephine Bakhita, you were stolen, sold and scarred, and you discovered that all along you
   had been known and loved. Pray for everyone who is held or used by another today, that they may be

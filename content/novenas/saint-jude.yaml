@@ -9,7 +9,9 @@ introduction: >-
   of his, and a short letter of the New Testament bears the name Jude and has traditionally been
   linked with him. He is said to have been martyred in Persia with Saint Simon. A popular
   explanation of his patronage is that, sharing a name with the traitor, he was invoked only when
-  every other saint had been tried. People come to him when a situation seems beyond hope.
+  every other saint had been tried. People come to him when a situation seems beyond hope. If you
+  are thinking of ending your life, tell someone now, or call a crisis line or the emergency
+  services.
 prayer: >-
   Saint Jude, apostle and friend of Jesus, people come to you when they have tried everything else,
   and that is how I come. You know what I am facing and how little strength I have left. Take it to

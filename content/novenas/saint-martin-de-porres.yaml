@@ -100,7 +100,8 @@ days:
       comes near what has already been paid for each of us.
     prayer: >-
       Saint Martin, stand by those whom debt has made desperate, or who think that their families
-      would be better off without them. Tell them that they are beyond price. Amen.
+      would be better off without them. Tell them that they are beyond price, and lead them today to
+      someone who can help. Amen.
 
   - theme: A treaty with the mice
     citation: Psalm 145:15-16

@@ -9,7 +9,8 @@ introduction: >-
   vendetta and her two sons to illness, made peace between the feuding families, and spent some
   forty years as an Augustinian nun at Cascia. Her life was written down long afterwards, and many
   of its details rest on tradition. She is called the saint of the impossible, and is especially
-  loved by those whose sorrow lies within their own family.
+  loved by those whose sorrow lies within their own family. If someone at home is harming you, seek
+  safety and help first: that is no thorn that God asks you to bear.
 prayer: >-
   Saint Rita, wife, mother, widow and nun, there is hardly a grief in a household that you did not
   meet in yours. I bring you something that seems to me impossible. Take it to Jesus crucified, and

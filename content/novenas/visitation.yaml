@@ -49,8 +49,8 @@ days:
       his prophet takes place while two pregnant women embrace.
     prayer: >-
       Giver of life, you filled John with joy before he was born. Through Mary’s intercession, keep
-      safe the babies now stirring in the womb, and calm the mothers who lie awake waiting to feel
-      them move. Amen.
+      safe the babies now stirring in the womb, and bring prompt care to every mother who fears that
+      something is wrong. Amen.
 
   - theme: Two are better than one
     citation: Ecclesiastes 4:9-12
