@@ -105,7 +105,7 @@ test('chaplets are free, and every way into a novena meets the Paywall', async (
   await expect(page).toHaveURL(/\/paywall/);
   for (const path of ['/saints/joseph/pray', '/search?q=novena+for+st+joseph']) {
     await page.goto(path);
-    await press(page, /^Novena to Saint Joseph/);
+    await press(page, /^Novena to Saint Joseph\b/);
     await expect(page).toHaveURL(/\/paywall/);
   }
   await subscribe(page);

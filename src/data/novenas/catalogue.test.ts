@@ -10,6 +10,8 @@ const find = async (typed) =>
 test.each([
   ['czestochowa', 'novena our-lady-of-czestochowa'],
   ['St. Therese', 'novena saint-therese'],
+  ['Pentecost novena', 'novena holy-spirit'],
+  ['corpus christi', 'novena blessed-sacrament'],
   ['Fátima', 'novena our-lady-of-fatima'],
   ['St. Joseph’s novena', 'novena saint-joseph'],
   ['a prayer for the sick', 'novena for-the-sick'],

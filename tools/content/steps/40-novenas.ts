@@ -32,6 +32,13 @@ const TABLES = `
   ) STRICT;
 `;
 
+/** People ask for these novenas by their feast, which their titles do not name. */
+const FEAST_NAMES: Partial<Record<string, string>> = {
+  pentecost_sunday: 'Pentecost',
+  most_holy_body_and_blood_of_christ: 'Corpus Christi',
+  '11-02': 'All Souls',
+};
+
 const fixedOrMovable = (feast: string | undefined) =>
   feast !== undefined && isMonthDay(feast)
     ? { ...feastColumns(feast), feastCelebrationId: null }
@@ -65,7 +72,7 @@ export const step: ContentStep = {
       ),
     );
     createSearchIndex(sqlite, 'novenaSearch', novenas, {
-      title: ({ title }) => title,
+      title: ({ title, feast = '' }) => `${title} ${FEAST_NAMES[feast] ?? ''}`,
       // So that "novena for cancer" finds one whose title has no "for".
       needs: ({ needs }) => `For ${needs.join(', ')}`,
     });
