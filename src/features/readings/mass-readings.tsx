@@ -7,11 +7,11 @@ import { Button } from '../../ui/button';
 import { Column, Line } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { InColour } from '../../widgets/liturgy/in-colour';
-import { RadioRows } from '../../widgets/liturgy/radio-rows';
+import { MassChoice } from '../../widgets/liturgy/mass-choice';
+import { ReadingSection } from '../../widgets/liturgy/reading-section';
 import { OutsideCalendar } from '../../widgets/outside-calendar';
 import { SeasonLine } from '../../widgets/season-line';
 import { FinishReadings } from './finish-readings';
-import { ReadingSection } from './reading-section';
 
 export type Place = ComponentRef<typeof View>;
 
@@ -42,18 +42,7 @@ export function MassReadings({ masses, onSkipTo, children }: Props) {
         />
       </Line>
       {children}
-      {masses.length > 1 && (
-        <RadioRows
-          label="Mass"
-          options={masses.map(({ id, title, occasion }) => ({
-            value: id,
-            label: title,
-            detail: occasion,
-          }))}
-          value={mass.id}
-          onChange={chooseMass}
-        />
-      )}
+      <MassChoice masses={masses} value={mass.id} onChange={chooseMass} />
       {masses.length === 1 && mass.season === 'triduum' && (
         <Text variant="heading">{mass.title}</Text>
       )}

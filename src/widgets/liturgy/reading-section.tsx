@@ -7,8 +7,8 @@ import { Choices } from '../../ui/choices';
 import { Dialog } from '../../ui/dialog';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { RadioRows } from '../../widgets/liturgy/radio-rows';
-import { Passage } from '../../widgets/passage/passage';
+import { Passage } from '../passage/passage';
+import { RadioRows } from './radio-rows';
 
 /** More would push the text off the screen: All Souls has thirteen epistles. */
 const MOST_PILLS = 4;
