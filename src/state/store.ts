@@ -8,6 +8,7 @@ import {
 
 import { api, type Failure } from './api';
 import { createContext, type Context } from './context';
+import { examination } from './examination';
 import type { Services } from './services';
 import { newSession, session } from './session';
 
@@ -30,7 +31,13 @@ export function createStore(services: Services) {
     store.dispatch(session.actions.contentDownloaded(fraction));
   });
   const store = configureStore({
-    reducer: { session: session.reducer, [api.reducerPath]: api.reducer },
+    reducer: {
+      session: session.reducer,
+      examination: examination.reducer,
+      [api.reducerPath]: api.reducer,
+    },
+    // A browser's Redux extension would keep a history of every tick in an examination.
+    devTools: false,
     preloadedState: { session: newSession(services.clock.now(), services.region) },
     middleware: (defaults) =>
       // The two checks would walk whole chapters of cached text on every action.

@@ -1,4 +1,11 @@
+/** A guide is only ever read whole, so each of its items is one JSON value. */
+interface GuideItem {
+  position: number;
+  item: string;
+}
+
 export interface GuideTables {
-  examinationPrompt: { id: string; category: string; text: string };
-  massPart: { id: string; position: number; title: string };
+  examinationCategory: GuideItem;
+  confessionGuidance: GuideItem;
+  massPart: GuideItem;
 }

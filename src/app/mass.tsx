@@ -1,0 +1,1 @@
+export { MassScreen as default } from '../features/mass/mass-screen';

@@ -1,0 +1,1 @@
+export { ConfessionsScreen as default } from '../../features/mercy/confessions-screen';

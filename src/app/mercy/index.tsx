@@ -1,0 +1,1 @@
+export { MercyScreen as default } from '../../features/mercy/mercy-screen';

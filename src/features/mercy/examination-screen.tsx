@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import List from 'lucide-react-native/icons/list';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+
+import { fitsStates, markedIn, type Category } from '../../domain/mercy/examination';
+import {
+  useExamination,
+  useExaminationCategoriesQuery,
+  useSavedExaminationQuery,
+} from '../../state/mercy';
+import { Button, IconButton } from '../../ui/button';
+import { Line } from '../../ui/layout';
+import { ProgressBar } from '../../ui/progress-bar';
+import { ScreenFrame, useScreenStyles } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { Found } from '../../widgets/found';
+import { CategoryPage } from './category-page';
+import { ContentsPage } from './contents-page';
+
+function Examination({ all }: { all: Category[] }) {
+  const styles = useScreenStyles();
+  const { states, marked } = useExamination();
+  // Not in the address, since a browser's history would show where someone lingered.
+  const [open, turnTo] = useState<Category>();
+  const categories = all.filter(
+    (category) =>
+      category === open || fitsStates(category, states) || markedIn(category, marked).length > 0,
+  );
+  const index = open ? categories.indexOf(open) : -1;
+  const next = categories[index + 1];
+  const place = `${index + 1} of ${categories.length}`;
+
+  const footer = open ? (
+    <>
+      <ProgressBar label={`Part ${place}`} fraction={(index + 1) / categories.length} />
+      <Line gap={8} wrap style={{ marginTop: 4 }}>
+        <Button kind="plain" label="Previous" onPress={() => turnTo(categories[index - 1])} />
+        <Button
+          label={next ? 'Next' : 'See my list'}
+          onPress={() => (next ? turnTo(next) : router.navigate('/mercy/summary'))}
+          style={{ flexGrow: 1 }}
+        />
+      </Line>
+    </>
+  ) : (
+    <Button label="Begin" onPress={() => turnTo(next)} />
+  );
+
+  return (
+    <ScreenFrame
+      parent="/mercy"
+      bar={
+        open && (
+          <Text variant="eyebrow" tone="quiet" centred aria-live="polite">
+            Part {place}
+          </Text>
+        )
+      }
+      actions={
+        open && <IconButton label="All parts" icon={List} onPress={() => turnTo(undefined)} />
+      }
+      footer={footer}
+    >
+      <ScrollView key={open?.id} contentContainerStyle={[styles.column, styles.spaced]}>
+        {open ? (
+          <CategoryPage category={open} />
+        ) : (
+          <ContentsPage categories={categories} onOpen={turnTo} />
+        )}
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+export function ExaminationScreen() {
+  const categories = useExaminationCategoriesQuery();
+  const frame = { what: 'examination', parent: '/mercy' } as const;
+  // A tick made before the saved ones were read would hide them.
+  return (
+    <Found query={useSavedExaminationQuery()} {...frame}>
+      {() => (
+        <Found query={categories} {...frame}>
+          {(all) => <Examination all={all} />}
+        </Found>
+      )}
+    </Found>
+  );
+}
