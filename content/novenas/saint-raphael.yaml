@@ -42,7 +42,7 @@ days:
       guide, and watch over all who are setting out from home today. Amen.
 
   - theme: What joy can there be?
-    citation: Tobit 5:7-8
+    citation: Tobit 5:9-10
     meditation: >-
       The visitor wishes him joy, and Tobit snaps back that there is little of that for a man who
       sits in the dark. Years of disability have worn his manners thin. The angel takes no offence
