@@ -12,6 +12,7 @@ import { Screen } from '../../ui/screen';
 import { ExportSuggestion } from '../../widgets/backup/export-suggestion';
 import { DayNotices } from '../../widgets/liturgy/day-notices';
 import { Loaded } from '../../widgets/loaded';
+import { NovenasToday } from '../../widgets/novenas-today';
 import { PlansToday } from '../../widgets/plans-today';
 import { SaintsOfDay } from '../../widgets/saints-of-day';
 import { SeasonLine } from '../../widgets/season-line';
@@ -46,6 +47,7 @@ export function TodayScreen() {
       {/* These come later, and so stand below the habits, which must not move under a thumb. */}
       <DayNotices />
       <UnfinishedPrayers />
+      <NovenasToday />
       <PlansToday />
       <ReadingsCard day={today} />
       <SaintsOfDay day={today} />
