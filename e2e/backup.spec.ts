@@ -3,7 +3,8 @@ import { truncateSync, writeFileSync } from 'node:fs';
 import { fillEveryTable, NOW, openTestUser } from '../test/every-table';
 import { makeBackupFile } from '../src/data/backup/backup';
 import { expect, moveClock, onboard, openApp, skipOnboarding, test } from './support/app';
-import { button, chooseFile, download, VERSION_1 } from './support/files';
+import { button } from './support/controls';
+import { chooseFile, download, VERSION_1 } from './support/files';
 import { storedText } from './support/sql-site';
 
 async function exportBackup(page) {

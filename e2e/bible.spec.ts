@@ -1,10 +1,9 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, moveClock, openApp, skipOnboarding, skipWithoutTexts, test } from './support/app';
+import { button, heading } from './support/controls';
 
 skipWithoutTexts();
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const verse = (page, number) => button(page, new RegExp(`^Verse ${number}[.,]`));
 const bringToTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
 

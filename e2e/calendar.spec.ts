@@ -1,8 +1,7 @@
 import { expect, moveClock, onboard, openApp, skipWithoutTexts, test } from './support/app';
+import { button, heading, radio } from './support/controls';
 
-const named = (role) => (page, name) => page.getByRole(role, { name, exact: true });
-const [button, heading, radio] = ['button', 'heading', 'radio'].map(named);
-const text = (page, words) => page.getByText(words, { exact: true }).filter({ visible: true });
+const exactText = (page, words) => page.getByText(words, { exact: true }).filter({ visible: true });
 
 async function swipe(page, from, to) {
   const touch = await page.context().newCDPSession(page);
@@ -30,17 +29,17 @@ test('a swipe turns the month, and a day leads to its readings', async ({ page }
   await button(page, /^Readings Joel 2:12-18/).click();
   await expect(page).toHaveURL('/readings/2027-02-10');
   await button(page, 'Back').click();
-  await expect(text(page, 'February 2027')).toBeVisible();
+  await expect(exactText(page, 'February 2027')).toBeVisible();
   await swipe(page, 80, 320);
   await button(page, /January 20\./).click();
   await expect(page.getByText(/^Saint Sebastian, Martyr/).first()).toBeVisible();
-  await expect(text(page, 'Week 2 in Ordinary Time · Year B, weekday cycle I')).toBeVisible();
+  await expect(exactText(page, 'Week 2 in Ordinary Time · Year B, weekday cycle I')).toBeVisible();
 });
 
 test('a coming feast is shown in its month, and Today comes back', async ({ page }) => {
   await page.goto('/calendar');
   await button(page, /^The Presentation of the Lord/).click();
-  await expect(text(page, 'February 2027')).toBeInViewport();
+  await expect(exactText(page, 'February 2027')).toBeInViewport();
   await expect(heading(page, 'The Presentation of the Lord')).toBeInViewport();
   await button(page, 'Today').click();
   await expect(button(page, /January 14\..*Today\. Selected$/)).toBeVisible();
@@ -70,7 +69,7 @@ test('a date outside the calendar says so', async ({ page }) => {
     '/calendar?date=9999-12-31',
   ]) {
     await page.goto(path);
-    await expect(text(page, 'This date is outside the calendar')).toBeVisible();
+    await expect(exactText(page, 'This date is outside the calendar')).toBeVisible();
   }
   await page.goto('/readings/2027-02-30');
   await expect(heading(page, 'No such date')).toBeVisible();
@@ -83,15 +82,15 @@ test('every Mass and form of a day is offered, and a new date starts at the top'
   await page.goto('/readings/2027-12-24');
   await radio(page, /^Vigil of the Nativity/).click();
   await button(page, 'To the Gospel').click();
-  await expect(text(page, 'Matthew 1:1-25')).toBeInViewport();
+  await expect(exactText(page, 'Matthew 1:1-25')).toBeInViewport();
   await radio(page, 'Shorter form').click();
-  await expect(text(page, 'Matthew 1:18-25')).toBeInViewport();
+  await expect(exactText(page, 'Matthew 1:18-25')).toBeInViewport();
   await expect(button(page, /^Verse 18\. Now the generation of Christ/)).toBeInViewport();
   await button(page, 'Next day').click();
   await expect(radio(page, 'Mass during the Day')).toBeInViewport();
   await expect(radio(page, 'Mass during the Day')).toBeChecked();
   await radio(page, 'Mass at Dawn').click();
-  await expect(text(page, 'Luke 2:15-20')).toBeVisible();
+  await expect(exactText(page, 'Luke 2:15-20')).toBeVisible();
 
   await page.goto('/readings/2027-03-21');
   await expect(heading(page, 'Gospel at the Procession')).toBeVisible();

@@ -1,5 +1,6 @@
 import { expect, onboard, openApp, test } from './support/app';
-import { button, chooseFile, download, VERSION_1 } from './support/files';
+import { button } from './support/controls';
+import { chooseFile, download, VERSION_1 } from './support/files';
 import { openUser } from './support/sql-site';
 
 const PAGE_BYTES = 8192;

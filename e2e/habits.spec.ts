@@ -1,6 +1,5 @@
 import { expect, onboard, openApp, test } from './support/app';
-
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
+import { press } from './support/controls';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);

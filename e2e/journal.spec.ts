@@ -7,8 +7,8 @@ import {
   subscribe,
   test,
 } from './support/app';
+import { press } from './support/controls';
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const editor = (page) => page.getByRole('textbox', { name: 'Journal entry' });
 
 async function query(page, sql) {

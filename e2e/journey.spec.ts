@@ -1,6 +1,5 @@
 import { expect, openApp, skipOnboarding, skipWithoutTexts, test } from './support/app';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
+import { button } from './support/controls';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);

@@ -1,11 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, openApp, skipOnboarding, skipWithoutTexts, test } from './support/app';
+import { button, heading, press } from './support/controls';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-const press = (page: Page, name: string | RegExp) => button(page, name).first().click();
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const answers = (page: Page) => page.getByRole('group', { name: 'Answers' });
 
 async function openLibrary(page: Page, shelf: RegExp) {

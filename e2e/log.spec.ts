@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
 import { expect, onboard, openApp, test } from './support/app';
+import { press } from './support/controls';
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 const field = (page, name) => page.getByRole('textbox', { name });
 const month = (page, name) => page.getByRole('group', { name });
 

@@ -1,10 +1,7 @@
 import { expect, openApp, skipOnboarding, test } from './support/app';
-import { button } from './support/files';
+import { button, press, text } from './support/controls';
 
 const LIE = { id: 'lied-for-myself', text: 'I lied to protect myself or to gain something.' };
-
-const press = (page, name) => button(page, name).click();
-const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);
@@ -52,12 +49,12 @@ test('unsaved ticks reach the list, are stored nowhere, and go with a restart', 
   await tickLie(page);
   await expect(page).toHaveURL('/mercy/examination');
   await press(page, 'See my list');
-  await expect(shown(page, LIE.text)).toHaveCSS('font-size', '22px');
-  await expect(shown(page, 'I am heartily sorry')).toBeVisible();
+  await expect(text(page, LIE.text)).toHaveCSS('font-size', '22px');
+  await expect(text(page, 'I am heartily sorry')).toBeVisible();
   expect(await traces(page)).toBe(untouched);
 
   await page.reload();
-  await expect(shown(page, 'Nothing is ticked')).toBeVisible();
+  await expect(text(page, 'Nothing is ticked')).toBeVisible();
 });
 
 for (const presses of [
@@ -72,13 +69,13 @@ for (const presses of [
     const untouched = await traces(page);
     await tickLie(page);
     await press(page, 'Save for later');
-    await expect(shown(page, 'Saved on this device')).toBeVisible();
+    await expect(text(page, 'Saved on this device')).toBeVisible();
     expect(await traces(page)).toBe(untouched + 1);
 
     await page.goto('/mercy/summary');
-    await expect(shown(page, LIE.text)).toBeVisible();
+    await expect(text(page, LIE.text)).toBeVisible();
     for (const name of presses) await press(page, name);
-    await expect(shown(page, 'Between you and God')).toBeVisible();
+    await expect(text(page, 'Between you and God')).toBeVisible();
     await expect(page.getByText(LIE.text)).toHaveCount(0);
     expect(await traces(page)).toBe(untouched);
   });
@@ -109,18 +106,18 @@ test('ten taps record one confession, which is backdated and removed', async ({ 
   await press(page, 'Change January 14, 2027');
   await expect(button(page, /January 15/)).toBeDisabled();
   await press(page, /January 9\b/);
-  await expect(shown(page, '5 days ago')).toBeVisible();
+  await expect(text(page, '5 days ago')).toBeVisible();
   await page.goto('/mercy/summary');
-  await expect(shown(page, 'My last confession was 5 days ago.')).toBeVisible();
+  await expect(text(page, 'My last confession was 5 days ago.')).toBeVisible();
 
   await page.goto('/mercy/confessions');
   await press(page, 'Remove January 9, 2027');
   await press(page, 'Remove');
-  await expect(shown(page, 'No dates yet')).toBeVisible();
+  await expect(text(page, 'No dates yet')).toBeVisible();
 });
 
 test('the guide leads someone back, with the act of contrition in its place', async ({ page }) => {
   await press(page, /^How to go to confession/);
-  await expect(shown(page, 'I am heartily sorry')).toBeVisible();
+  await expect(text(page, 'I am heartily sorry')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Will the priest tell anyone?' })).toBeVisible();
 });

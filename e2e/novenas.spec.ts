@@ -1,12 +1,11 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { expect, moveClock, openApp, skipOnboarding, subscribe, test } from './support/app';
-import { button, download } from './support/files';
+import { button, press, text } from './support/controls';
+import { download } from './support/files';
 
 const JOSEPH = '/novenas/saint-joseph';
 
-const press = (page, name) => button(page, name).click();
-const text = (page, words) => page.getByText(words).filter({ visible: true });
 const intention = (page) => page.getByRole('textbox', { name: 'Intention' });
 
 async function start(page, words = '') {

@@ -1,10 +1,10 @@
 import { globSync } from 'node:fs';
 import { expect, openApp, skipOnboarding, skipWithoutTexts } from './support/app';
+import { button } from './support/controls';
 import { test } from './support/offline-site';
 
 skipWithoutTexts();
 
-const button = (page, name) => page.getByRole('button', { name }).first();
 const nextRelease = (page) => page.locator('[data-release=next]');
 
 /** Each cached path, with its size. */
@@ -73,7 +73,9 @@ test('after one visit, the Bible, Saints, Dictionary and Trivia load with the ne
   await later.goto('/dictionary/alb');
   await expect(later.getByText(/white/).first()).toBeVisible();
   await later.goto('/trivia');
-  await button(later, /^(Begin|Start)/).click();
+  await button(later, /^(Begin|Start)/)
+    .first()
+    .click();
   await expect(later.getByRole('group', { name: 'Answers' }).getByRole('button')).toHaveCount(4);
 });
 
@@ -107,7 +109,9 @@ test('an update taken just before going offline spares the open tab, and brings 
   await goOffline(context, site);
 
   await page.getByRole('tab', { name: 'Bible' }).click();
-  await button(page, /^Genesis/).click();
+  await button(page, /^Genesis/)
+    .first()
+    .click();
   await expect(page).toHaveURL(/\/bible\/genesis/);
   await expect(page.getByRole('heading', { name: /^Genesis/ }).first()).toBeVisible();
 

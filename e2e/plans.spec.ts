@@ -7,10 +7,7 @@ import {
   subscribe,
   test,
 } from './support/app';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const press = (page, name) => button(page, name).click();
-const text = (page, words) => page.getByText(words).filter({ visible: true });
+import { button, press, text } from './support/controls';
 
 async function start(page, planId) {
   await page.goto(`/plans/${planId}`);

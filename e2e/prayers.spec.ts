@@ -1,9 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { expect, moveClock, onboard, openApp, test } from './support/app';
-
-const press = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
+import { press } from './support/controls';
 
 async function open(page: Page, path: string, at?: string) {
   await openApp(page, { at });

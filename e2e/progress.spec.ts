@@ -14,7 +14,8 @@ import {
   subscribe,
   test,
 } from './support/app';
-import { button, chooseFile } from './support/files';
+import { button } from './support/controls';
+import { chooseFile } from './support/files';
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 

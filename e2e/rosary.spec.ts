@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, moveClock, onboard, openApp, subscribe, test } from './support/app';
+import { button } from './support/controls';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const counter = (page: Page) => page.getByTestId('bead-counter');
 const words = (page: Page) => page.getByTestId('step-words');
 

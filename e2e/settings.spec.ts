@@ -1,7 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { expect, moveClock, openApp, skipOnboarding, subscribe, test } from './support/app';
-import { button, chooseFile, VERSION_1 } from './support/files';
+import { button } from './support/controls';
+import { chooseFile, VERSION_1 } from './support/files';
 
 async function choose(page, setting, name) {
   await button(page, setting).click();

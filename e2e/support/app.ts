@@ -1,5 +1,6 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import { readManifest } from '../../tools/content/built';
+import { press } from './controls';
 
 export { expect };
 
@@ -45,8 +46,6 @@ export async function moveClock(page: Page, instant: string) {
     document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
   );
 }
-
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 
 const reachToday = (page: Page) => expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
 

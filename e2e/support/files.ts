@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
+import { button } from './controls';
 
 export const VERSION_1 = readFileSync('test/fixtures/version-1.backup', 'utf8');
-
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** Presses a button that asks for a file, and gives it a `{ path }`, or contents under a bare name. */
 export async function chooseFile(page, buttonName, file) {
