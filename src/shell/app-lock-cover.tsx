@@ -25,12 +25,7 @@ export function AppLockCover({ onUnlock }: { onUnlock: () => void }) {
   return Platform.OS === 'ios' ? (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{page}</FullWindowOverlay>
   ) : (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="App lock"
-      onRequestClose={() => BackHandler.exitApp()}
-    >
+    <Modal aria-label="App lock" onRequestClose={() => BackHandler.exitApp()}>
       {page}
     </Modal>
   );

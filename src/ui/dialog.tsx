@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 
 import { Button } from './button';
+import { Modal } from './modal';
 import { Text } from './text';
 import { makeStyles } from './theme';
 
@@ -19,13 +20,7 @@ interface Props {
 export function Dialog({ title, message, closeLabel = 'Cancel', onClose, children }: Props) {
   const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Modal transparent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -1,4 +1,5 @@
 import { createContext, use, useState } from 'react';
+// eslint-disable-next-line no-restricted-imports
 import { Modal as NativeModal, type ModalProps } from 'react-native';
 
 /** True while the app lock covers the screen. */
@@ -9,5 +10,13 @@ export function Modal(props: Omit<ModalProps, 'visible'>) {
   const covered = use(CoveredContext);
   const [visible, setVisible] = useState(!covered);
   if (!visible && !covered) setVisible(true);
-  return <NativeModal {...props} visible={visible} />;
+  return (
+    <NativeModal
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      {...props}
+      visible={visible}
+    />
+  );
 }

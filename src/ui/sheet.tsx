@@ -1,12 +1,13 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './button';
 import { Column, Line } from './layout';
+import { Modal } from './modal';
 import { Backdrop } from './sheet-backdrop';
 import { Text } from './text';
 import { COLUMN_WIDTH, makeStyles, PAGE_MARGIN, useTheme } from './theme';
@@ -42,14 +43,7 @@ export function Sheet({ title, subtitle, onClose, children }: Props) {
   // Until it has risen, the sheet ignores a request to slide away.
   const close = () => (risen.current ? sheet.current?.close() : onClose());
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={close}
-    >
+    <Modal transparent aria-label={title} onRequestClose={close}>
       <GestureHandlerRootView style={styles.root}>
         <Backdrop colour={colours.scrim} onPress={close} />
         <View onAccessibilityEscape={close} style={styles.column}>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../ui/button';
 import { Column, Line } from '../ui/layout';
+import { Modal } from '../ui/modal';
 import { Backdrop } from '../ui/sheet-backdrop';
 import { makeStyles } from '../ui/theme';
 
@@ -18,14 +19,7 @@ export function ReadingSizePanel({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label="Text size"
-      onRequestClose={onClose}
-    >
+    <Modal transparent aria-label="Text size" onRequestClose={onClose}>
       <Backdrop onPress={onClose} />
       <View style={[styles.panel, { marginTop: top + 56 }]}>
         <Line>
