@@ -18,6 +18,10 @@ export interface DeviceAuth {
   authenticate(prompt: string): Promise<boolean>;
 }
 
+/** Only the owner can remove a passcode, and without one nobody could ever pass the check. */
+export const confirmOwner = async (auth: DeviceAuth, prompt: string) =>
+  !(await auth.hasPasscode()) || auth.authenticate(prompt);
+
 export interface AppSwitcher {
   /** Whether the system's picture of the app is blanked. */
   setHidden(hidden: boolean): Promise<void>;

@@ -1,4 +1,4 @@
-import type { Phone } from '../ports/phone';
+import { confirmOwner, type Phone } from '../ports/phone';
 
 /** Decides when the app is locked and when to ask for the owner. */
 export function lockKeeper({ deviceAuth, appSwitcher }: Phone, setLocked: (on: boolean) => void) {
@@ -8,10 +8,7 @@ export function lockKeeper({ deviceAuth, appSwitcher }: Phone, setLocked: (on: b
     if (asking) return;
     asking = true;
     try {
-      // Only the owner can remove a passcode, and without one nobody could ever pass the check.
-      const open =
-        !(await deviceAuth.hasPasscode()) || (await deviceAuth.authenticate('Unlock the app'));
-      if (open) setLocked(false);
+      if (await confirmOwner(deviceAuth, 'Unlock the app')) setLocked(false);
     } catch {
       // The cover stays, and its button asks again.
     } finally {

@@ -1,6 +1,8 @@
 import { writeEntitlement } from '../data/entitlement';
 import type { Backup } from '../domain/backup/format';
 import { newId } from '../domain/id';
+import { Refusal } from '../domain/refusal';
+import { confirmOwner } from '../ports/phone';
 import { api, withContext } from './api';
 import { restoreBackup, stampNow } from './backup';
 import { openSession } from './boot';
@@ -10,7 +12,12 @@ import type { AppThunk } from './store';
 export const saveDatabaseFile =
   (name?: string): AppThunk =>
   async (_dispatch, _getState, { services }) => {
+    const { phone } = services;
     const { userFile } = services.databases;
+    // Whether the app lock was on is written in the very file that cannot be read.
+    if (phone && !(await confirmOwner(phone.deviceAuth, 'Save your records'))) {
+      throw new Refusal('Your phone did not confirm that it is you.');
+    }
     await services.files.save({
       name: name ?? 'prayer-records.db',
       mimeType: 'application/octet-stream',
