@@ -1,6 +1,7 @@
 import { AndroidConfig } from 'expo/config-plugins';
 import { globSync } from 'node:fs';
 import path from 'node:path';
+import { ROOT } from '../paths';
 import { hasFts5, readerOf } from './project-files';
 
 const INTERNET = 'android.permission.INTERNET';
@@ -55,6 +56,9 @@ export async function androidPromises(project: string): Promise<Record<string, b
     'the release has no INTERNET permission': !release.includes(INTERNET),
     [['the release has no needless permission', ...needless].join('\n  ')]: needless.length === 0,
     'the release has every permission it needs': NEEDED.every((name) => release.includes(name)),
+    'user.db is in the folder where expo-file-system may make files': readerOf(ROOT)(
+      'src/platform/sql/databases.ts',
+    ).includes('IOS_LIBRARY_PATH : ANDROID_FILES_PATH'),
     'backup is off up to Android 11': manifest.includes('android:allowBackup="false"'),
     'cloud backup is off from Android 12': excludesAll('cloud-backup'),
     'transfer to another device is off': excludesAll('device-transfer'),

@@ -1,4 +1,4 @@
-import { ANDROID_DATABASE_PATH, IOS_LIBRARY_PATH, open, type DB } from '@op-engineering/op-sqlite';
+import { ANDROID_FILES_PATH, IOS_LIBRARY_PATH, open, type DB } from '@op-engineering/op-sqlite';
 import { Asset } from 'expo-asset';
 import { Platform } from 'react-native';
 
@@ -6,8 +6,9 @@ import contentAsset from '../../../assets/generated/content.db';
 import type { Databases, SqlDriver, SqlRow } from '../../ports/sql';
 import { phoneUserFile } from './phone-user-file';
 
+// Not Android's `databases` folder: expo-file-system could not set a damaged file aside there.
 const USER_DB = {
-  location: Platform.OS === 'ios' ? IOS_LIBRARY_PATH : ANDROID_DATABASE_PATH,
+  location: Platform.OS === 'ios' ? IOS_LIBRARY_PATH : ANDROID_FILES_PATH,
   name: 'user.db',
 };
 
