@@ -5,5 +5,10 @@ import { zoneOffsetMinutes } from './zone-offset';
 /** Hermes's `Date` keeps the zone that the app was launched in, so the system is asked instead. */
 export function utcOffsetMinutes(epochMs: number): number {
   const { timeZone } = getCalendars()[0];
-  return timeZone ? zoneOffsetMinutes(timeZone, epochMs) : -new Date(epochMs).getTimezoneOffset();
+  try {
+    if (timeZone) return zoneOffsetMinutes(timeZone, epochMs);
+  } catch {
+    // Hermes refuses some names that a system gives its zone, and the app must still start.
+  }
+  return -new Date(epochMs).getTimezoneOffset();
 }
