@@ -36,7 +36,15 @@ function reminderIdOf({ request }: Notification): string | null {
 }
 
 export const reminders: Reminders = {
-  isAllowed: async () => (await (await library()).getPermissionsAsync()).granted,
+  async isAllowed() {
+    const notifications = await library();
+    if (Platform.OS === 'android') {
+      // The channel has a switch of its own, which the permission does not reflect.
+      const channel = await notifications.getNotificationChannelAsync(CHANNEL_ID);
+      if (channel?.importance === notifications.AndroidImportance.NONE) return false;
+    }
+    return (await notifications.getPermissionsAsync()).granted;
+  },
 
   async askPermission() {
     const { requestPermissionsAsync } = await library();

@@ -30,6 +30,7 @@ function RunReminder({ owner, kind, id }: RunProps) {
 }
 
 function ReminderList({ habits, reminders }: { habits: Habit[]; reminders: Reminder[] }) {
+  const { phone } = useServices();
   const live = habits.filter((habit) => !habit.archived);
   const runs = reminders.flatMap(({ id, owner, subject }) =>
     subject.kind === 'habit' ? [] : <RunReminder key={id} owner={owner} {...subject} />,
@@ -54,8 +55,14 @@ function ReminderList({ habits, reminders }: { habits: Habit[]; reminders: Remin
       {Platform.OS === 'android' && (
         <Section title="If reminders come late">
           <Text variant="caption">
-            Allow “Alarms & reminders” for this app in your phone’s settings.
+            Android may hold one back for up to an hour, until you allow “Alarms & reminders” for
+            this app.
           </Text>
+          <Button
+            kind="tinted"
+            label="Open the phone’s settings"
+            onPress={() => phone?.reminders.openSystemSettings()}
+          />
         </Section>
       )}
     </>
