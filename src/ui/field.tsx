@@ -44,6 +44,8 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={colours.quiet}
         keyboardAppearance={dark ? 'dark' : 'light'}
+        // A tall field grows. If it scrolled by itself, iOS would leave its caret under the keyboard.
+        scrollEnabled={false}
         {...props}
         style={[
           useTextStyles().body,
