@@ -1,5 +1,6 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
+const phoneLint = require('./tools/checks/phone-lint');
 
 const oneByOne = (name, example) => ({
   name,
@@ -26,6 +27,11 @@ module.exports = defineConfig([
       'import/no-unresolved': ['error', { ignore: ['/assets/generated/'] }],
       'no-restricted-imports': [
         'error',
+        {
+          name: 'react-native',
+          importNames: ['Alert', 'Modal'],
+          message: 'This would open over the app lock. Use ui/dialog or ui/modal.',
+        },
         oneByOne('lucide-react-native', 'icons/sun'),
         oneByOne('date-fns', 'addDays'),
         ...['eb-garamond', 'inter', 'literata'].map((font) =>
@@ -41,6 +47,7 @@ module.exports = defineConfig([
     languageOptions: { parserOptions: { projectService: true } },
     rules: { '@typescript-eslint/no-floating-promises': 'error' },
   },
+  phoneLint,
   {
     files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
