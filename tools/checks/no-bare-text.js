@@ -29,7 +29,9 @@ module.exports = {
       if (child.type === 'JSXText') return !/^\s*\n\s*$/.test(child.value);
       if (child.type === 'JSXFragment') return child.children.some(mayBeText);
       if (child.type !== 'JSXExpressionContainer') return false;
-      const type = getTypeAtLocation(child.expression);
+      const { operator, left, right } = child.expression;
+      const isOptionalPart = operator === '&&' && isReactNode(getTypeAtLocation(left));
+      const type = getTypeAtLocation(isOptionalPart ? right : child.expression);
       return !isReactNode(type) && members(type).some(isText);
     }
 
