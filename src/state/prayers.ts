@@ -1,4 +1,4 @@
-import { listChaplets, listMysteries, readChaplet, readDevotion } from '../data/prayer/devotions';
+import { listMysteries, readChaplet, readDevotion } from '../data/prayer/devotions';
 import { listFavourites, setFavourite } from '../data/prayer/favourites';
 import { findPrayers, readPrayerOfDay } from '../data/prayer/prayers';
 import { api, fromContent, fromUser, inTransaction } from './api';
@@ -8,7 +8,6 @@ export const prayersApi = api.injectEndpoints({
   endpoints: (build) => ({
     prayers: build.query({ queryFn: fromContent(findPrayers) }),
     prayer: build.query({ queryFn: fromContent(readPrayerOfDay) }),
-    chaplets: build.query({ queryFn: fromContent(listChaplets) }),
     chaplet: build.query({ queryFn: fromContent(readChaplet) }),
     mysteries: build.query({ queryFn: fromContent(listMysteries) }),
     beadDevotion: build.query({ queryFn: fromContent(readDevotion) }),
@@ -22,7 +21,6 @@ export const prayersApi = api.injectEndpoints({
 
 export const {
   usePrayersQuery,
-  useChapletsQuery,
   useChapletQuery,
   useMysteriesQuery,
   useBeadDevotionQuery,

@@ -8,10 +8,10 @@ import { useBeadDevotionQuery, useChapletQuery } from '../../state/prayers';
 import { Card, RowCard } from '../../ui/card';
 import { Beads } from '../../ui/drawings/beads';
 import { Column, Line } from '../../ui/layout';
-import { NotFound } from '../../ui/not-found';
 import { Row } from '../../ui/row';
-import { Screen, ScreenFrame } from '../../ui/screen';
+import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { Found } from '../../widgets/found';
 import { Loaded } from '../../widgets/loaded';
 import { MakeHabit } from '../../widgets/make-habit';
 import { BeginButtons } from './begin-buttons';
@@ -49,36 +49,29 @@ function Outline({ devotion, children }: { devotion: Devotion; children: ReactNo
 
 export function ChapletScreen() {
   const id = String(useLocalSearchParams().id);
-  const query = useChapletQuery(id);
   const devotion = useBeadDevotionQuery({ kind: 'chaplet', id });
-  const chaplet = query.currentData;
-
-  if (chaplet === null) return <NotFound what="chaplet" parent="/devotions" />;
-  if (!chaplet) {
-    return (
-      <ScreenFrame parent="/devotions">
-        <Loaded query={query}>{() => null}</Loaded>
-      </ScreenFrame>
-    );
-  }
   return (
-    <Screen
-      parent="/devotions"
-      title={chaplet.title}
-      subtitle={chaplet.summary}
-      footer={<BeginButtons kind="chaplet" id={id} />}
-    >
-      <Loaded query={devotion}>
-        {(found) =>
-          found && (
-            <Outline devotion={found}>
-              <Text>{chaplet.about}</Text>
-              <Text variant="rubric">{provenance(chaplet)}</Text>
-            </Outline>
-          )
-        }
-      </Loaded>
-      <MakeHabit name={chaplet.title} link={`chaplet:${id}`} />
-    </Screen>
+    <Found what="chaplet" parent="/devotions" query={useChapletQuery(id)}>
+      {(chaplet) => (
+        <Screen
+          parent="/devotions"
+          title={chaplet.title}
+          subtitle={chaplet.summary}
+          footer={<BeginButtons kind="chaplet" id={id} />}
+        >
+          <Loaded query={devotion}>
+            {(found) =>
+              found && (
+                <Outline devotion={found}>
+                  <Text>{chaplet.about}</Text>
+                  <Text variant="rubric">{provenance(chaplet)}</Text>
+                </Outline>
+              )
+            }
+          </Loaded>
+          <MakeHabit name={chaplet.title} link={`chaplet:${id}`} />
+        </Screen>
+      )}
+    </Found>
   );
 }

@@ -13,10 +13,10 @@ import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { Loaded } from '../../widgets/loaded';
+import { SearchButton } from '../../widgets/search-button';
 import { BookList } from './book-list';
 import { ContinueCard } from './continue-card';
 import { Grid } from './grid';
-import { SearchButton } from './search-button';
 
 interface DoorProps {
   icon: Glyph;

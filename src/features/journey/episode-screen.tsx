@@ -11,10 +11,10 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { goBack } from '../../ui/go-back';
 import { NotFound } from '../../ui/not-found';
-import { Screen, ScreenFrame } from '../../ui/screen';
+import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
-import { Loaded } from '../../widgets/loaded';
+import { Found } from '../../widgets/found';
 import { Passage } from '../../widgets/passage/passage';
 import { ReadingSizeButton } from '../../widgets/reading-size';
 
@@ -63,16 +63,13 @@ function EpisodePage({ episode, journey }: { episode: Episode; journey: Journey 
 
 export function EpisodeScreen() {
   const { id } = useLocalSearchParams();
-  const query = useNarrativeJourneyQuery();
-  const journey = query.currentData;
-  if (!journey) {
-    return (
-      <ScreenFrame parent="/journey">
-        <Loaded query={query}>{() => null}</Loaded>
-      </ScreenFrame>
-    );
-  }
-  const episode = journey.episodes.find((each) => each.id === id);
-  if (!episode) return <NotFound what="episode" parent="/journey" />;
-  return <EpisodePage key={episode.id} episode={episode} journey={journey} />;
+  return (
+    <Found what="episode" parent="/journey" query={useNarrativeJourneyQuery()}>
+      {(journey) => {
+        const episode = journey.episodes.find((each) => each.id === id);
+        if (!episode) return <NotFound what="episode" parent="/journey" />;
+        return <EpisodePage key={episode.id} episode={episode} journey={journey} />;
+      }}
+    </Found>
+  );
 }

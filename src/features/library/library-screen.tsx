@@ -2,12 +2,10 @@ import { router } from 'expo-router';
 import BookA from 'lucide-react-native/icons/book-a';
 import Church from 'lucide-react-native/icons/church';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import Search from 'lucide-react-native/icons/search';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useToday } from '../../state/hooks';
-import { IconButton } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Line } from '../../ui/layout';
@@ -15,6 +13,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { makeStyles, useTheme } from '../../ui/theme';
 import { SaintsOfDay } from '../../widgets/saints-of-day';
+import { SearchButton } from '../../widgets/search-button';
 import { TermOfDay } from './term-of-day';
 
 const SHELVES = [
@@ -40,10 +39,7 @@ export function LibraryScreen() {
   // Larger text gives each shelf a line to itself.
   const flexBasis = 132 * useTheme().textScale * useWindowDimensions().fontScale;
   return (
-    <Screen
-      title="Library"
-      actions={<IconButton label="Search" icon={Search} onPress={() => router.push('/search')} />}
-    >
+    <Screen title="Library" actions={<SearchButton />}>
       <Line wrap style={styles.shelves}>
         {SHELVES.map(({ href, icon, title, detail }) => (
           <Card

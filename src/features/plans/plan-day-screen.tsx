@@ -12,9 +12,10 @@ import { NotFound } from '../../ui/not-found';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { LockedUnless } from '../../widgets/locked-unless';
 import { Passage } from '../../widgets/passage/passage';
 import { ReadingSizeButton } from '../../widgets/reading-size';
-import { LockedUnless, WithPlan } from './with-plan';
+import { WithPlan } from './with-plan';
 
 interface Props {
   plan: Plan;
@@ -92,7 +93,7 @@ export function PlanDayScreen() {
         if (!day) return <NotFound what="day" parent={`/plans/${plan.id}`} />;
         const done = run?.doneDays.includes(day.number) ?? false;
         return (
-          <LockedUnless key={`${plan.id}/${day.number}`} recorded={done}>
+          <LockedUnless key={`${plan.id}/${day.number}`} feature="plans" recorded={done}>
             <DayPage plan={plan} day={day} done={done} started={run !== null} />
           </LockedUnless>
         );

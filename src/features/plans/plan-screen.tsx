@@ -12,11 +12,12 @@ import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { LockedUnless } from '../../widgets/locked-unless';
 import { ReminderRow } from '../../widgets/reminder-row';
 import { DayList } from './day-list';
 import { NextReading } from './next-reading';
 import { ResetButton } from './reset-button';
-import { LockedUnless, WithPlan, type PlanAndRun } from './with-plan';
+import { WithPlan, type PlanAndRun } from './with-plan';
 
 function StartButton({ planId }: { planId: string }) {
   const isSubscriber = useIsSubscriber();
@@ -66,7 +67,7 @@ export function PlanScreen() {
   return (
     <WithPlan>
       {({ plan, run }) => (
-        <LockedUnless key={plan.id} recorded={run !== null}>
+        <LockedUnless key={plan.id} feature="plans" recorded={run !== null}>
           {/* Starting or resetting returns to the top of the page. */}
           <PlanPage key={run?.id} plan={plan} run={run} />
         </LockedUnless>

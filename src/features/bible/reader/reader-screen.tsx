@@ -18,8 +18,8 @@ import { Touchable } from '../../../ui/touchable';
 import { Loaded } from '../../../widgets/loaded';
 import { Unavailable } from '../../../widgets/passage/unavailable';
 import { ReadingSizeButton } from '../../../widgets/reading-size';
+import { SearchButton } from '../../../widgets/search-button';
 import { bookRoute } from '../book-route';
-import { SearchButton } from '../search-button';
 import { ChapterBar } from './chapter-bar';
 import { ChapterPage } from './chapter-page';
 
