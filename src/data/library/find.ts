@@ -1,8 +1,6 @@
 import { foundSaintEntry } from '../../domain/library/saint-index';
 import type { IndexMatches } from '../../domain/library/sections';
-import { searchTerms } from '../../domain/search/match';
 import { parseQuery } from '../../domain/search/query';
-import type { Hit } from '../../domain/search/results';
 import type { ContentDb } from '../content-db';
 import { searchEntries } from '../search/entries';
 import { readSummaries } from './saints';
@@ -24,27 +22,10 @@ export async function findSaints(content: ContentDb, typed: string): Promise<Ind
   return { total, entries: saints.map((saint) => foundSaintEntry(saint, wanted)) };
 }
 
-const wordsOf = (text: string) =>
-  searchTerms(text)
-    .flatMap(({ words }) => words)
-    .join(' ');
-
-/** The exact headword, then an exact alias, then headwords that begin so, as on a printed page. */
-function distance({ title, detail: aliases }: Hit, words: string): number {
-  const headword = wordsOf(title);
-  if (headword === words) return 0;
-  if (aliases?.split(', ').some((alias) => wordsOf(alias) === words)) return 1;
-  return headword.startsWith(words) ? 2 : 3;
-}
-
 /** By headword, other names and definition. Null if no word was typed. */
 export async function findTerms(content: ContentDb, typed: string): Promise<IndexMatches | null> {
   const found = await search(content, 'dictionary', typed);
   if (!found) return null;
-  const words = wordsOf(typed);
-  const entries = found.hits
-    .map((hit) => ({ hit, distance: distance(hit, words) }))
-    .sort((a, b) => a.distance - b.distance)
-    .map(({ hit }) => ({ id: hit.id, title: hit.title, detail: hit.text }));
+  const entries = found.hits.map(({ id, title, text }) => ({ id, title, detail: text }));
   return { total: found.total, entries };
 }

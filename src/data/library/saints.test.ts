@@ -51,6 +51,9 @@ describe('the saints of a day', () => {
 describe('search', () => {
   test.each([
     ['St. Therese', 'Thérèse of Lisieux'],
+    ['Mary', 'Mary, Mother of God'],
+    ['cancer', 'Peregrine'],
+    ['travelers', 'Raphael'],
     ['aelred', 'Ælred'],
     ['stanislaw', 'Stanisław'],
     ['Pope John Paul', 'John Paul II'],

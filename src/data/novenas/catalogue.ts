@@ -12,9 +12,6 @@ export interface DevotionEntry {
   detail: string;
 }
 
-/** As in "a prayer for my marriage". */
-const SAID_OF_NEEDS = ['a', 'an', 'the', 'my', 'for', 'to', 'of', 'in', 'prayer', 'prayers'];
-
 const EVERY_MATCH = { offset: 0, limit: 1000 };
 
 async function listDevotions(content: ContentDb): Promise<DevotionEntry[]> {
@@ -43,9 +40,7 @@ export async function findDevotions(content: ContentDb, typed: string) {
   const { wanted } = parseQuery(typed.replace(/['’]s\b/gi, ''), []);
   if (wanted.length === 0) return { searched: false, entries: all };
 
-  const telling = wanted.filter(({ forms }) => !forms.some((form) => SAID_OF_NEEDS.includes(form)));
-  const words = telling.length > 0 ? telling : wanted;
-  const { hits } = await searchEntries(content, 'devotions', words, EVERY_MATCH);
+  const { hits } = await searchEntries(content, 'devotions', wanted, EVERY_MATCH);
   const entries = hits.flatMap((hit) =>
     all.filter(({ kind, id }) => kind === hit.kind && id === hit.id),
   );

@@ -59,6 +59,46 @@ test('no input causes an error', async () => {
   );
 });
 
+test.each([
+  ['lost things', 'Saint Anthony of Padua'],
+  ['cancer', 'Saint Peregrine Laziosi'],
+  ['Padre Pio', 'Saint Pius of Pietrelcina'],
+  ['Oscar Romero', 'Saint Oscar Romero'],
+  ['St. Therese', 'Saint Thérèse of Lisieux'],
+  ['Anthony', 'Saint Anthony of Padua'],
+  ['prayer before meals', 'Grace before Meals'],
+  ['confession', 'Sacrament of Penance'],
+  ['grace', 'Grace'],
+  ['holy spirit', 'Holy Spirit'],
+  ['rosary', 'Rosary'],
+  ['miter', 'Mitre'],
+  ['canonization', 'Canonisation'],
+])('%s finds %s before all else', async (typed, title) => {
+  expect((await ask(typed)).groups[0].hits[0].title).toBe(title);
+});
+
+test.each([
+  ['travelers', 'travellers'],
+  ['laborers', 'labourers'],
+  ['sepulcher', 'sepulchre'],
+  ['baptized', 'baptised'],
+])('%s finds all that %s does', async (american, british) => {
+  const found = (await ask(american)).groups;
+  const expected = (await ask(british)).groups;
+  expect(expected).not.toEqual([]);
+  for (const { group, total } of expected) {
+    expect(found.find((each) => each.group === group)?.total).toBeGreaterThanOrEqual(total);
+  }
+});
+
+test.each([
+  ['The Holy Rosary', 'rosary'],
+  ['confession', 'mercy'],
+  ['parts of the Mass', 'mass'],
+])('%s leads to its guide', async (typed, slug) => {
+  expect((await ask(typed)).jump).toMatchObject({ kind: 'guide', slug });
+});
+
 describeWithTexts('searching the Bible', () => {
   test('the phrase comes first, then the exact words, then other forms', async () => {
     expect((await titles('bread of life')).slice(0, 2)).toEqual(['John 6:48', 'John 6:35']);

@@ -3,6 +3,7 @@ import { jumpFor } from '../../domain/search/jump';
 import { searchTerms } from '../../domain/search/match';
 import { parseQuery, type NameRow } from '../../domain/search/query';
 import {
+  CLOSENESS,
   SEARCH_GROUPS,
   type GroupResults,
   type SearchGroup,
@@ -54,10 +55,6 @@ export async function search(
       : searchEntries(content, group, wanted, slice));
     if (found.total > 0) groups.push(found);
   }
-  return {
-    request,
-    jump,
-    douayNames,
-    groups: [...groups.filter(({ named }) => named), ...groups.filter(({ named }) => !named)],
-  };
+  groups.sort((a, b) => CLOSENESS.indexOf(a.closeness) - CLOSENESS.indexOf(b.closeness));
+  return { request, jump, douayNames, groups };
 }

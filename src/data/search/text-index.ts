@@ -21,7 +21,7 @@ export async function findRows(
   { index, from, to }: Scope,
   wanted: readonly Wanted[],
   { offset, limit }: Slice,
-): Promise<{ total: number; ids: number[] }> {
+): Promise<{ total: number; ids: number[]; hasPhrase: boolean }> {
   // FTS5 ignores a bound on rowid that is not an integer, and drivers may bind numbers as reals.
   const matching = (match: string) => sql`
     FROM ${sql.table(index)}(${match})
@@ -35,9 +35,11 @@ export async function findRows(
   const tiers = matchTiers(wanted);
   const ids: number[] = [];
   let passed = 0;
+  let hasPhrase = false;
   for (const tier of tiers) {
     if (ids.length === limit || passed === total) break;
     const size = tier === tiers.at(-1) ? total - passed : await count(tier);
+    if (tier === tiers[0]) hasPhrase = size > 0;
     const skip = Math.max(0, offset - passed);
     passed += size;
     if (skip >= size) continue;
@@ -47,5 +49,5 @@ export async function findRows(
       LIMIT ${limit - ids.length} OFFSET ${skip}`.execute(content);
     ids.push(...rows.map(({ id }) => id));
   }
-  return { total, ids };
+  return { total, ids, hasPhrase };
 }

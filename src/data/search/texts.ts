@@ -53,8 +53,9 @@ export async function searchText(
   const { first, last } = booksOfPart(part);
   const wanted = typedWords.map(withSparingPrefix);
   const scope = { index, from: firstId(first), to: firstId(last + 1) };
-  const { total, ids } = await findRows(content, scope, wanted, slice);
+  const { total, ids, hasPhrase } = await findRows(content, scope, wanted, slice);
   const hits = ids.length > 0 ? await read(content, ids) : [];
   hits.sort((a, b) => ids.indexOf(Number(a.id)) - ids.indexOf(Number(b.id)));
-  return { group, total, hits, wanted, named: false };
+  const closeness = group === 'bible' && hasPhrase ? 'phrase' : 'anywhere';
+  return { group, total, hits, wanted, closeness };
 }

@@ -1,4 +1,4 @@
-import { searchTerms } from './match';
+import { gist } from './match';
 
 /** Passages known by a title or a wording that the Douay-Rheims does not have. */
 export const FAMILIAR_PASSAGES: Record<string, string> = {
@@ -45,12 +45,6 @@ export const FAMILIAR_PASSAGES: Record<string, string> = {
   'Philippians 4:13': 'I can do all things through Christ',
   '1 John 4:7-16': 'God is love',
 };
-
-const gist = (text: string) =>
-  searchTerms(text)
-    .flatMap(({ words }) => words)
-    .filter((word) => word !== 'the' && word !== 'a')
-    .join(' ');
 
 let citations: Map<string, string> | undefined;
 

@@ -18,3 +18,10 @@ export function searchTerms(typed: string): SearchTerm[] {
   });
   return terms.slice(0, MOST_WORDS);
 }
+
+/** Equal for two ways of typing one title. */
+export const gist = (text: string) =>
+  searchTerms(text)
+    .flatMap(({ words }) => words)
+    .filter((word) => word !== 'the' && word !== 'a')
+    .join(' ');

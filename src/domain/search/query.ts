@@ -1,5 +1,6 @@
 import { foldText } from './fold';
 import { searchTerms, type SearchTerm } from './match';
+import { otherSpellings } from './other-spellings';
 import { otherEndings } from './word-endings';
 
 /** `modern` is folded. Either name may be several words. */
@@ -10,7 +11,7 @@ export interface NameRow {
 
 /** One thing that a result must hold. A form is a folded word, or words with spaces between. */
 export interface Wanted {
-  /** What was typed, and then the Douay's names for it. */
+  /** What was typed, and then the Douay's names for it and its other spellings. */
   forms: string[];
   /** Accepted too, but ranked lower: "loveth" for "love". */
   looseForms: string[];
@@ -88,12 +89,10 @@ export function parseQuery(typed: string, names: readonly NameRow[]): SearchQuer
         ? names.filter(({ modern }) => modern.startsWith(prefix) && !modern.includes(' '))
         : [];
     for (const { douay } of named) douayNames.add(douay);
+    const respelt = isWord ? [text, ...otherSpellings(text)] : [];
     return {
-      forms: spellings(text, named),
-      looseForms: [
-        ...(isWord ? otherEndings(text) : []),
-        ...begun.map(({ douay }) => foldText(douay)),
-      ],
+      forms: [...new Set([...spellings(text, named), ...respelt])],
+      looseForms: [...respelt.flatMap(otherEndings), ...begun.map(({ douay }) => foldText(douay))],
       prefix,
     };
   });

@@ -28,14 +28,21 @@ export type EntryHit = Found & { kind: 'saint' | 'dictionary' | 'novena' | 'chap
 
 export type Hit = TextHit | EntryHit;
 
+/**
+ * How a group's best hit holds the words, the closest first: as its whole name, within its name,
+ * side by side in a verse, among its other names or its needs, or only somewhere.
+ */
+export const CLOSENESS = ['name', 'inName', 'phrase', 'listed', 'anywhere'] as const;
+
+export type Closeness = (typeof CLOSENESS)[number];
+
 export interface GroupResults {
   group: SearchGroup;
   total: number;
   hits: Hit[];
   /** What to highlight. */
   wanted: readonly Wanted[];
-  /** The best hit has the typed words in its name. */
-  named: boolean;
+  closeness: Closeness;
 }
 
 export interface SearchResults {

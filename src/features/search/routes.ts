@@ -15,7 +15,7 @@ const FOLDERS: Record<EntryHit['kind'], string> = {
 export const hitRoute = (hit: Hit): Href =>
   'key' in hit ? readerRoute(hit.key) : `/${FOLDERS[hit.kind]}/${hit.id}`;
 
-export const jumpRoute = (jump: Jump): Href =>
-  jump.kind === 'book'
-    ? `/bible/${jump.slug}`
-    : { pathname: '/passage', params: { ref: jump.title } };
+export function jumpRoute(jump: Jump): Href {
+  if (jump.kind === 'passage') return { pathname: '/passage', params: { ref: jump.title } };
+  return jump.kind === 'book' ? `/bible/${jump.slug}` : `/${jump.slug}`;
+}
