@@ -4,6 +4,7 @@ import path from 'node:path';
 import { openBuiltContent } from '../content/built';
 import { ContentError, exitWith } from '../content/content-error';
 import { loadModule, moduleNames } from '../content/modules';
+import { refreshContent } from '../content/refresh';
 import { UsageError, type InspectVerb } from './verb';
 
 const VERBS_DIR = path.join(__dirname, 'verbs');
@@ -15,12 +16,17 @@ function misuse(message: string, verbNames: string[]): ContentError {
   return new ContentError([message, 'Usage:', ...usages].join('\n'));
 }
 
+async function openCurrentContent() {
+  await refreshContent({ withoutTextsOk: true });
+  return openBuiltContent();
+}
+
 async function main([name, ...args]: string[]): Promise<void> {
   const names = moduleNames(VERBS_DIR);
   if (name === undefined) throw misuse('Name a verb.', names);
   if (!names.includes(name)) throw misuse(`There is no verb "${name}".`, names);
   try {
-    for await (const line of loadVerb(name).run(openBuiltContent(), args)) {
+    for await (const line of loadVerb(name).run(args, openCurrentContent)) {
       if (!process.stdout.write(`${JSON.stringify(line)}\n`)) await once(process.stdout, 'drain');
     }
   } catch (error) {

@@ -4,7 +4,8 @@ import type { ContentDb } from '../../src/data/content-db';
 export interface InspectVerb {
   /** The verb and its arguments, such as "passage CITATION...". */
   usage: string;
-  run(content: ContentDb, args: string[]): AsyncIterable<object>;
+  /** Opening may rebuild `content.db`, so the arguments are checked first. */
+  run(args: string[], open: () => Promise<ContentDb>): AsyncIterable<object>;
 }
 
 /** The arguments were wrong. The message is printed with the verb's usage. */

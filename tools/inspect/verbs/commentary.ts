@@ -4,8 +4,9 @@ import { UsageError, type InspectVerb } from '../verb';
 
 export const verb: InspectVerb = {
   usage: 'commentary CITATION...',
-  async *run(content, citations) {
+  async *run(citations, open) {
     if (citations.length === 0) throw new UsageError('Give a citation, such as "John 3:16".');
+    const content = await open();
     for (const citation of citations) {
       const { verses, unavailable } = await readPassage(content, citation);
       const found = await Promise.all(verses.map(({ key }) => readNotes(content, key)));

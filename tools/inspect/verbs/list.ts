@@ -14,11 +14,11 @@ export const verb: InspectVerb = {
   get usage() {
     return `list ${moduleNames(LISTS_DIR).join('|')}`;
   },
-  async *run(content, [name, ...rest]) {
+  async *run([name, ...rest], open) {
     if (name === undefined || rest.length > 0) throw new UsageError('Name one collection.');
     if (!moduleNames(LISTS_DIR).includes(name)) {
       throw new UsageError(`There is no collection "${name}".`);
     }
-    yield* await loadModule<ListModule>(LISTS_DIR, name).list(content);
+    yield* await loadModule<ListModule>(LISTS_DIR, name).list(await open());
   },
 };

@@ -29,8 +29,9 @@ function parse(args: string[]) {
 
 export const verb: InspectVerb = {
   usage: 'readings FROM TO --calendar us|general',
-  async *run(content, args) {
+  async *run(args, open) {
     const span = parse(args);
+    const content = await open();
     for (const { day, title, rank, colour } of await readLiturgicalDays(content, span)) {
       const [mass] = await readMasses(content, { day, choice: span.choice });
       const cite = (kind: ReadingKind) =>

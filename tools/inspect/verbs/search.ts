@@ -5,8 +5,9 @@ import { UsageError, type InspectVerb } from '../verb';
 /** Prints the first page of each group, in the order that the screen shows the groups. */
 export const verb: InspectVerb = {
   usage: 'search QUERY...',
-  async *run(content, queries) {
+  async *run(queries, open) {
     if (queries.length === 0) throw new UsageError('Give some words, such as "good shepherd".');
+    const content = await open();
     for (const query of queries) {
       const request = { typed: query, part: 'all' };
       const { jump, groups } = await search(content, { ...request, group: 'all' });
