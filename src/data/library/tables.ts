@@ -6,7 +6,6 @@ interface SaintRow {
   position: number;
   id: string;
   name: string;
-  foldedName: string;
   title: SaintTitle | null;
   feastMonth: number;
   feastDay: number;
@@ -26,7 +25,6 @@ interface DictionaryTermRow {
   position: number;
   id: string;
   term: string;
-  foldedTerm: string;
   topic: DictionaryTopic;
   /** A JSON array of strings. */
   aliases: string;

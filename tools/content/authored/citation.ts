@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { parseCitation } from '../../../src/domain/scripture/citation';
 import { resolveCitation } from '../../../src/domain/scripture/resolve-citation';
-import { Text } from './fields';
+import { listOf, Text } from './fields';
 
 function citationFault(text: string, mostVerses: number): string | null {
   const parsed = parseCitation(text);
@@ -21,3 +21,5 @@ export const citation = (mostVerses = Infinity) =>
       ({ input }) => `"${input}" ${citationFault(input, mostVerses)}`,
     ),
   );
+
+export const Passages = listOf(citation());

@@ -39,6 +39,9 @@ export const prose = (fewest: number, most: number) =>
     ),
   );
 
+export const listOf = <Schema extends v.GenericSchema>(entry: Schema, of = 'a list') =>
+  v.pipe(v.array(entry, `must be ${of}`), v.nonEmpty('is empty'));
+
 export const distinctList = (entry: v.GenericSchema<string>) =>
   v.pipe(
     v.array(entry, 'must be a list, such as [one, two]'),

@@ -1,3 +1,5 @@
+import { clashProblems } from './problems';
+import type { Entry } from './read-entries';
 import { foldedWords } from './words';
 
 export interface Likeness {
@@ -41,3 +43,16 @@ export function nearDuplicates<Item>(
   }
   return pairs;
 }
+
+/** The items that nearly repeat another in any of these fields of prose. */
+export const copyProblems = <Field extends string>(
+  entries: readonly Entry<Record<NoInfer<Field>, string>>[],
+  ...fields: Field[]
+) =>
+  fields.flatMap((field) =>
+    clashProblems(
+      nearDuplicates(entries, ({ item }) => item[field]),
+      field,
+      'nearly repeats',
+    ),
+  );

@@ -13,6 +13,9 @@ export function problemAt({ file, label }: Place, field: string, message: string
   return { file, label, field, message };
 }
 
+export const tooFew = (name: string, count: number, fewest: number): Problem[] =>
+  count < fewest ? [{ file: name, message: `has ${count} items, and needs ${fewest}` }] : [];
+
 /** A clash is reported at both ends, so that whoever checks either file sees it. */
 export function clashProblems(pairs: [Place, Place][], field: string, clash: string): Problem[] {
   const report = (here: Place, there: Place) =>

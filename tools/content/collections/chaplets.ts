@@ -5,17 +5,14 @@ import { SOURCES } from '../../../src/domain/prayer/prayer';
 import { MOST_GROUPS } from '../../../src/domain/prayer/steps';
 import { citation } from '../authored/citation';
 import type { Collection } from '../authored/collection';
-import { fields, Id, oneOf, optionalList, prose, Text } from '../authored/fields';
-import { problemAt } from '../authored/problems';
+import { fields, Id, listOf, oneOf, optionalList, prose, Text } from '../authored/fields';
+import { problemAt, tooFew } from '../authored/problems';
 import { readEntries } from '../authored/read-entries';
-import { includedIds, collection as prayers, Title, tooFew, WORDING_FIELDS } from './prayers';
+import { includedIds, collection as prayers, Title, WORDING_FIELDS } from './prayers';
 
 const FEWEST_CHAPLETS = 7;
 
 const Count = v.pipe(Text, v.regex(/^[1-9]\d?$/, 'must be from 1 to 99'), v.transform(Number));
-
-const listOf = <Schema extends v.GenericSchema>(entry: Schema) =>
-  v.pipe(v.array(entry, 'must be a list'), v.nonEmpty('is empty'));
 
 const Saying = fields({
   say: Id,

@@ -3,8 +3,8 @@ import * as v from 'valibot';
 import { GUIDANCE_KINDS, type Guidance } from '../../../src/domain/mercy/examination';
 import type { Collection } from '../authored/collection';
 import { fields, Id, oneOf, prose, Text } from '../authored/fields';
-import { nearDuplicates } from '../authored/near-duplicates';
-import { clashProblems, problemAt } from '../authored/problems';
+import { copyProblems } from '../authored/near-duplicates';
+import { problemAt } from '../authored/problems';
 import { readEntries } from '../authored/read-entries';
 import { collection as prayers } from './prayers';
 
@@ -21,12 +21,11 @@ export const collection: Collection<Guidance> = {
   }),
   check(entries, { contentDir }) {
     const book = readEntries(contentDir, prayers).ids;
-    const alike = nearDuplicates(entries, ({ item }) => item.text);
     return [
       ...entries
         .filter(({ item }) => item.prayer && !book.has(item.prayer))
         .map((entry) => problemAt(entry, 'prayer', `no prayer has the id "${entry.item.prayer}"`)),
-      ...clashProblems(alike, 'text', 'nearly repeats'),
+      ...copyProblems(entries, 'text'),
     ];
   },
 };

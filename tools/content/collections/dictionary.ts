@@ -3,7 +3,7 @@ import type * as v from 'valibot';
 import { TOPIC_NAMES, type DictionaryTopic } from '../../../src/domain/library/dictionary';
 import type { Collection } from '../authored/collection';
 import { fields, Id, oneOf, optionalList, prose, Text } from '../authored/fields';
-import { nearDuplicates } from '../authored/near-duplicates';
+import { copyProblems } from '../authored/near-duplicates';
 import { clashProblems, problemAt, repeats, type Problem } from '../authored/problems';
 import type { Entry } from '../authored/read-entries';
 import { foldedPhrase } from '../authored/words';
@@ -48,10 +48,6 @@ export const collection: Collection<Term> = {
     ...terms.flatMap((entry) => linkProblems(entry, ids)),
     ...aliasProblems(terms),
     ...clashProblems(repeats(terms, headwordOf), 'term', 'is also the headword of'),
-    ...clashProblems(
-      nearDuplicates(terms, ({ item }) => item.definition),
-      'definition',
-      'nearly repeats',
-    ),
+    ...copyProblems(terms, 'definition'),
   ],
 };

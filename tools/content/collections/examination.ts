@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { STATE_IDS, type Category } from '../../../src/domain/mercy/examination';
 import type { Collection } from '../authored/collection';
-import { fields, Id, oneOf, prose, Text } from '../authored/fields';
+import { fields, Id, listOf, oneOf, prose, Text } from '../authored/fields';
 import { nearDuplicates, type Likeness } from '../authored/near-duplicates';
 import { clashProblems, repeats } from '../authored/problems';
 
@@ -19,7 +19,7 @@ const CategorySchema = fields({
   for: v.optional(oneOf(STATE_IDS)),
   introduction: prose(8, 45),
   care: prose(8, 70),
-  prompts: v.pipe(v.array(PromptSchema, 'must be a list'), v.nonEmpty('is empty')),
+  prompts: listOf(PromptSchema),
 });
 
 export const collection: Collection<Category> = {

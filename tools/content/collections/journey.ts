@@ -1,12 +1,11 @@
 import type * as v from 'valibot';
 
 import { AGES } from '../../../src/domain/journey/episode';
+import { Passages } from '../authored/citation';
 import type { Collection } from '../authored/collection';
 import { fields, Id, oneOf, prose, Text } from '../authored/fields';
-import { nearDuplicates } from '../authored/near-duplicates';
-import { clashProblems, problemAt } from '../authored/problems';
-import { Passages } from './plans';
-import { tooFew } from './prayers';
+import { copyProblems } from '../authored/near-duplicates';
+import { problemAt, tooFew } from '../authored/problems';
 
 const FEWEST_EPISODES = 60;
 const AGE_IDS = AGES.map(({ id }) => id);
@@ -26,13 +25,12 @@ export const collection: Collection<v.InferOutput<typeof EpisodeSchema>> = {
   schema: EpisodeSchema,
   check(episodes, { ids }) {
     const ages = episodes.map(({ item }) => AGE_IDS.indexOf(item.age));
-    const alike = nearDuplicates(episodes, ({ item }) => item.introduction);
     return [
       ...tooFew('journey', ids.size, FEWEST_EPISODES),
       ...episodes
         .filter((_, index) => ages[index]! < (ages[index - 1] ?? 0))
         .map((episode) => problemAt(episode, 'age', 'is earlier than that of the episode before')),
-      ...clashProblems(alike, 'introduction', 'nearly repeats'),
+      ...copyProblems(episodes, 'introduction'),
     ];
   },
 };

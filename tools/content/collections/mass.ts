@@ -12,9 +12,9 @@ import {
   type Posture,
 } from '../../../src/domain/mass/order';
 import type { Collection } from '../authored/collection';
-import { fields, Id, oneOf, prose, Text } from '../authored/fields';
-import { nearDuplicates } from '../authored/near-duplicates';
-import { clashProblems, problemAt } from '../authored/problems';
+import { fields, Id, listOf, oneOf, prose, Text } from '../authored/fields';
+import { copyProblems } from '../authored/near-duplicates';
+import { problemAt } from '../authored/problems';
 
 /** The Missal's English is under copyright. Anything longer must be a `longText`. */
 const MOST_WORDS_IN_A_LINE = 35;
@@ -34,7 +34,7 @@ const Line = v.pipe(
 const Lines = v.optional(v.array(Line, 'must be a list'), []);
 const Features = v.array(oneOf(MASS_FEATURES), 'must be a list, such as [gloria]');
 const PostureName = oneOf(Object.keys(POSTURES) as Posture[]);
-const Paragraphs = v.pipe(v.array(Text, 'must be a list of paragraphs'), v.nonEmpty('is empty'));
+const Paragraphs = listOf(Text, 'a list of paragraphs');
 
 const PartSchema = fields({
   id: Id,
@@ -62,13 +62,12 @@ export const collection: Collection<MassPart> = {
       ...MASS_FEATURES.filter((feature) => !parts.some(({ item }) => item.when.includes(feature))),
       ...READING_PLACES.filter((place) => !parts.some(({ item }) => item.readings === place)),
     ];
-    const alike = nearDuplicates(parts, ({ item }) => item.meaning);
     return [
       ...unused.map((name) => ({ file: 'mass', message: `has no part for "${name}"` })),
       ...parts
         .filter(({ item }) => item.postureInUs && !item.postureNote)
         .map((part) => problemAt(part, 'postureNote', 'must say how the United States differs')),
-      ...clashProblems(alike, 'meaning', 'nearly repeats'),
+      ...copyProblems(parts, 'meaning'),
     ];
   },
 };

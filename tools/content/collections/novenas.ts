@@ -1,11 +1,12 @@
 import * as v from 'valibot';
 
 import { NOVENA_GROUPS } from '../../../src/domain/novenas/novena';
+import { SOURCES } from '../../../src/domain/prayer/prayer';
 import { isCelebrationId } from '../authored/celebrations';
 import { citation } from '../authored/citation';
 import type { Collection } from '../authored/collection';
 import { distinctList, fields, Id, isMonthDay, oneOf, Text } from '../authored/fields';
-import { nearDuplicates } from '../authored/near-duplicates';
+import { copyProblems } from '../authored/near-duplicates';
 import { clashProblems, problemAt, repeats, type Problem } from '../authored/problems';
 import { readEntries, type Entry } from '../authored/read-entries';
 import { countWords, foldedPhrase } from '../authored/words';
@@ -44,7 +45,7 @@ const NovenaSchema = fields({
   ),
   introduction: Text,
   prayer: Text,
-  prayerSource: oneOf(['original', 'traditional']),
+  prayerSource: oneOf(SOURCES),
   days: v.pipe(v.array(DaySchema, 'must be a list'), v.length(9, 'must have exactly 9 days')),
 });
 
@@ -72,13 +73,7 @@ export const collection: Collection<Novena> = {
       ...saintProblems(novenas, contentDir),
       ...clashProblems(sameTitles, 'title', 'is also the title of'),
       ...clashProblems(sameThemes, 'theme', 'is also the theme of'),
-      ...(['meditation', 'prayer'] as const).flatMap((field) =>
-        clashProblems(
-          nearDuplicates(days, ({ item }) => item[field]),
-          field,
-          'nearly repeats',
-        ),
-      ),
+      ...copyProblems(days, 'meditation', 'prayer'),
     ];
   },
 };

@@ -1,19 +1,14 @@
 import * as v from 'valibot';
 
 import { PLAN_GROUPS } from '../../../src/domain/plans/plan';
-import { citation } from '../authored/citation';
+import { Passages } from '../authored/citation';
 import type { Collection } from '../authored/collection';
-import { fields, Id, oneOf, prose, Text } from '../authored/fields';
+import { fields, Id, listOf, oneOf, prose, Text } from '../authored/fields';
 import { clashProblems, repeats } from '../authored/problems';
 import { foldedPhrase } from '../authored/words';
 import { parseBooks } from '../plans/portions';
 
 const PLAN_COUNT = 24;
-
-const listOf = <Item>(entry: v.GenericSchema<unknown, Item>) =>
-  v.pipe(v.array(entry, 'must be a list'), v.nonEmpty('is empty'));
-
-export const Passages = listOf(citation());
 
 const heading = {
   id: Id,

@@ -9,8 +9,8 @@ import {
 } from '../../../src/domain/prayer/prayer';
 import { citation } from '../authored/citation';
 import type { Collection } from '../authored/collection';
-import { fields, Id, oneOf, optionalList, Text } from '../authored/fields';
-import { clashProblems, problemAt, repeats, type Problem } from '../authored/problems';
+import { fields, Id, listOf, oneOf, optionalList, Text } from '../authored/fields';
+import { clashProblems, problemAt, repeats, tooFew } from '../authored/problems';
 import type { Entry } from '../authored/read-entries';
 import { foldedPhrase } from '../authored/words';
 
@@ -34,12 +34,9 @@ const Marked = v.pipe(
   v.transform((block) => ({ kind: Object.keys(block)[0], text: Object.values(block)[0] }) as Block),
 );
 
-const Blocks = v.pipe(
-  v.array(
-    v.lazy((block) => (typeof block === 'string' ? Words : Marked)),
-    'must be a list of paragraphs',
-  ),
-  v.nonEmpty('is empty'),
+const Blocks = listOf(
+  v.lazy((block) => (typeof block === 'string' ? Words : Marked)),
+  'a list of paragraphs',
 );
 
 /** It becomes the name of a habit. */
@@ -66,9 +63,6 @@ export const ownWords = ({ text, latin = [] }: Worded) =>
     .filter(({ kind }) => kind !== 'prayer' && kind !== 'scripture')
     .map((block) => block.text)
     .join(' ');
-
-export const tooFew = (name: string, count: number, fewest: number): Problem[] =>
-  count < fewest ? [{ file: name, message: `has ${count} items, and needs ${fewest}` }] : [];
 
 const PrayerSchema = fields({
   id: Id,

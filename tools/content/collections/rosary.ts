@@ -6,8 +6,9 @@ import { DECADES, rosaryOrder } from '../../../src/domain/rosary/order';
 import { citation } from '../authored/citation';
 import type { Collection } from '../authored/collection';
 import { fields, oneOf, prose, Text } from '../authored/fields';
+import { tooFew } from '../authored/problems';
 import { readEntries } from '../authored/read-entries';
-import { collection as prayers, tooFew } from './prayers';
+import { collection as prayers } from './prayers';
 
 // The limits keep a mystery's words on a phone's screen, under the beads.
 const Mystery = fields({

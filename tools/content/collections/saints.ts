@@ -4,7 +4,7 @@ import { SAINT_TITLES } from '../../../src/domain/library/saint';
 import { isCelebrationId } from '../authored/celebrations';
 import type { Collection } from '../authored/collection';
 import { fields, Id, MonthDay, oneOf, optionalList, prose, Text } from '../authored/fields';
-import { nearDuplicates } from '../authored/near-duplicates';
+import { copyProblems } from '../authored/near-duplicates';
 import { clashProblems, repeats } from '../authored/problems';
 import { foldedPhrase } from '../authored/words';
 
@@ -47,12 +47,6 @@ export const collection: Collection<v.InferOutput<typeof SaintSchema>> = {
       'name',
       'has the same name and feast as',
     ),
-    ...(['bio', 'prayer'] as const).flatMap((field) =>
-      clashProblems(
-        nearDuplicates(saints, ({ item }) => item[field]),
-        field,
-        'nearly repeats',
-      ),
-    ),
+    ...copyProblems(saints, 'bio', 'prayer'),
   ],
 };

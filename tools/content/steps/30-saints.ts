@@ -1,4 +1,3 @@
-import { foldText } from '../../../src/domain/search/fold';
 import { loadCollection } from '../authored/collection';
 import { feastColumns } from '../authored/fields';
 import { alphabetically } from '../authored/words';
@@ -12,7 +11,6 @@ const TABLES = `
     position INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
     name TEXT NOT NULL,
-    foldedName TEXT NOT NULL,
     title TEXT,
     feastMonth INTEGER NOT NULL,
     feastDay INTEGER NOT NULL,
@@ -44,7 +42,6 @@ export const step: ContentStep = {
       saints.map(({ feast, celebrations, ...saint }) => ({
         ...saint,
         ...feastColumns(feast),
-        foldedName: foldText(saint.name),
         title: saint.title ?? null,
         years: saint.years ?? null,
         place: saint.place ?? null,

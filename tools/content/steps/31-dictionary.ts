@@ -1,4 +1,3 @@
-import { foldText } from '../../../src/domain/search/fold';
 import { loadCollection } from '../authored/collection';
 import { alphabetically } from '../authored/words';
 import { collection } from '../collections/dictionary';
@@ -11,7 +10,6 @@ const TABLES = `
     position INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
     term TEXT NOT NULL,
-    foldedTerm TEXT NOT NULL UNIQUE,
     topic TEXT NOT NULL,
     aliases TEXT NOT NULL,
     definition TEXT NOT NULL,
@@ -30,7 +28,6 @@ export const step: ContentStep = {
       'dictionaryTerms',
       terms.map((entry) => ({
         ...entry,
-        foldedTerm: foldText(entry.term),
         aliases: JSON.stringify(entry.aliases),
         seeAlso: JSON.stringify(entry.seeAlso),
       })),

@@ -3,9 +3,10 @@ import { hash } from 'node:crypto';
 import * as v from 'valibot';
 
 import { versesCited } from '../../../src/domain/plans/coverage';
+import { Passages } from '../authored/citation';
 import { loadCollection } from '../authored/collection';
 import { countWords } from '../authored/words';
-import { collection, Passages, type AuthoredPlan } from '../collections/plans';
+import { collection, type AuthoredPlan } from '../collections/plans';
 import { ContentError } from '../content-error';
 import { insertRows } from '../insert-rows';
 import { sum } from '../plans/balance';
