@@ -47,3 +47,7 @@ export const formatWeekdayDate = (day: Day) =>
 
 /** "January 28, 2027" */
 export const formatDate = (day: Day) => `${formatMonthDay(day)}, ${day.slice(0, 4)}`;
+
+/** With its year, unless that is this year. */
+export const formatNearDate = (day: Day, today: Day) =>
+  day.slice(0, 4) === today.slice(0, 4) ? formatMonthDay(day) : formatDate(day);

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 
 import type { ChaptersByBook } from '../../domain/bible/atlas';
-import type { Day } from '../../domain/day';
-import type { Instant, Stamp } from '../../domain/moment';
+import type { Stamp } from '../../domain/moment';
 import type { ChapterAddress } from '../../domain/scripture/chapters';
-import { finishPractice, withdrawPractice } from '../habits/practices';
+import { finishPractice } from '../habits/practices';
+import { withdrawTick } from '../habits/reading-tick';
 import type { UserDb } from '../user-db';
 
 /** Rereading adds today's row and leaves the earlier day's. */
@@ -19,23 +19,6 @@ export async function markChapterRead(
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   await finishPractice(user, 'scripture', now);
-}
-
-/** A tick that this reading made goes with it, or passes to the day's next reading. */
-async function withdrawTick(user: UserDb, { day, readAt }: { day: Day; readAt: Instant }) {
-  const madeTheTick = await user
-    .selectFrom('habitCheck')
-    .select('id')
-    .where((row) => row.and({ day, doneAt: readAt, automatic: 1 }))
-    .executeTakeFirst();
-  if (!madeTheTick) return;
-  await withdrawPractice(user, 'scripture', day);
-  const { rows } = await sql<{ at: Instant }>`
-    SELECT readAt AS at FROM chapterRead WHERE day = ${day}
-    UNION ALL SELECT doneAt FROM planDayDone WHERE day = ${day}
-    UNION ALL SELECT doneAt FROM episodeDone WHERE day = ${day}
-    ORDER BY at LIMIT 1`.execute(user);
-  if (rows[0]) await finishPractice(user, 'scripture', { day, at: rows[0].at });
 }
 
 /** The ticks of earlier days stay as they are. */

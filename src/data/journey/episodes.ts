@@ -2,7 +2,7 @@ import type { Episode } from '../../domain/journey/episode';
 import type { Stamp } from '../../domain/moment';
 import type { ContentDb } from '../content-db';
 import { finishPractice } from '../habits/practices';
-import { withdrawTick } from '../plans/reading-tick';
+import { withdrawTick } from '../habits/reading-tick';
 import { withCitations } from '../plans/tables';
 import type { UserDb } from '../user-db';
 

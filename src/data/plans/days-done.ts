@@ -5,8 +5,8 @@ import type { PlanWithDays } from '../../domain/plans/plan';
 import { nextDayNumber, type PlanRun } from '../../domain/plans/schedule';
 import { markChapterRead } from '../bible/chapters-read';
 import { finishPractice } from '../habits/practices';
+import { withdrawTick } from '../habits/reading-tick';
 import type { UserDb } from '../user-db';
-import { withdrawTick } from './reading-tick';
 import { readRun, startPlan } from './runs';
 
 interface DayOfPlan {

@@ -1,11 +1,10 @@
 import type { Day } from '../day';
-import { formatDate, formatMonthDay } from '../day-format';
+import { formatNearDate } from '../day-format';
 import { plural } from '../plural';
 
 /** "today", "on January 3", "on May 9, 2026" */
 export function whenRead(day: Day, today: Day): string {
-  if (day === today) return 'today';
-  return `on ${day.slice(0, 4) === today.slice(0, 4) ? formatMonthDay(day) : formatDate(day)}`;
+  return day === today ? 'today' : `on ${formatNearDate(day, today)}`;
 }
 
 /** What unmarking a chapter would cost. A reading that is `alone` is all that its day holds. */

@@ -1,5 +1,5 @@
 import { addDays, daysBetween, type Day } from '../day';
-import { formatDate, formatMonthDay } from '../day-format';
+import { formatNearDate } from '../day-format';
 
 export interface PlanRun {
   id: string;
@@ -27,5 +27,5 @@ export const startDayFor = (dayNumber: number, day: Day): Day => addDays(day, 1 
 /** "today", "tomorrow", "March 3", "January 27, 2028" */
 export function describeDue(due: Day, today: Day): string {
   const near = ['yesterday', 'today', 'tomorrow'][daysBetween(today, due) + 1];
-  return near ?? (due.slice(0, 4) === today.slice(0, 4) ? formatMonthDay(due) : formatDate(due));
+  return near ?? formatNearDate(due, today);
 }

@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 
 import type { Day } from '../../domain/day';
 import type { Instant } from '../../domain/moment';
-import { finishPractice, withdrawPractice } from '../habits/practices';
 import type { UserDb } from '../user-db';
+import { finishPractice, withdrawPractice } from './practices';
 
 /** A tick that this reading made goes with it, or passes to the day's next reading. */
 export async function withdrawTick(user: UserDb, { day, readAt }: { day: Day; readAt: Instant }) {
