@@ -11,10 +11,12 @@ import { describeWithTexts, openTestContent } from '../../../test/content';
 import { CONTENT_DIR } from '../../paths';
 import { checkCollection } from '../authored/collection';
 import { formatProblem } from '../authored/problems';
+import { countWords } from '../authored/words';
 import { collection as journey } from '../collections/journey';
 import { collection as plans } from '../collections/plans';
 import { step as bibleStep } from '../steps/10-bible';
 import { step as plansStep } from '../steps/50-plans';
+import { sum } from './balance';
 
 test.each([
   ['bible-in-a-year', 'genesis', 'revelation'],
@@ -47,10 +49,15 @@ describeWithTexts('balance', () => {
   test.each(['bible-in-a-year', 'bible-in-two-years', 'new-testament', 'psalms'])(
     'no day of %s is half as long again as the average, or half as long',
     async (id) => {
-      const plan = await readPlan(openTestContent(), id);
-      expect(
-        plan.days.filter(({ minutes }) => Math.abs(minutes / plan.minutes - 1) >= 0.5),
-      ).toEqual([]);
+      const content = openTestContent();
+      const verses = await content.selectFrom('verse').selectAll().execute();
+      const words = new Map(verses.map(({ key, text }) => [key, countWords(text)]));
+      const days = (await readPlan(content, id)).days.map(({ citations }) => ({
+        citations,
+        words: sum(versesCited(citations).map((key) => words.get(key))),
+      }));
+      const average = sum(days.map((day) => day.words)) / days.length;
+      expect(days.filter((day) => Math.abs(day.words / average - 1) >= 0.5)).toEqual([]);
     },
   );
 });
