@@ -1,5 +1,6 @@
 import { startTestApp } from '../../test/app';
 import { splitAtHeadings } from '../domain/prayer/prayer';
+import { analyticsApi } from './analytics';
 import { prayerPlacesApi } from './prayer-places';
 import { prayerSessionsApi } from './prayer-sessions';
 import { prayersApi } from './prayers';
@@ -49,6 +50,9 @@ describe('finishing', () => {
     await app.call(finishDevotion, { devotion, time });
     expect(app.sessions()).toEqual(['rosary luminous 20 2027-01-14']);
     expect(app.ticks()).toEqual(['Rosary 2027-01-14']);
+    const days = { first: '2027-01-14', last: '2027-01-15', today: '2027-01-15' };
+    const { minutes, recordsByDay } = await app.call(analyticsApi.endpoints.report, days);
+    expect([minutes.values, Object.keys(recordsByDay)]).toEqual([[20, 0], ['2027-01-14']]);
   });
 
   test('the same prayer finished again next morning ticks nothing more', async () => {
