@@ -1,4 +1,7 @@
-import type { Settings } from '../domain/settings';
+import * as v from 'valibot';
+
+import { parseOrRefuse } from '../domain/refusal';
+import { SettingsSchema, type Settings } from '../domain/settings';
 import type { UserDb } from './user-db';
 
 /** Only what the person has set; the rest are defaults. */
@@ -8,6 +11,7 @@ export async function readSettings(user: UserDb): Promise<Partial<Settings>> {
 }
 
 export async function writeSettings(user: UserDb, changes: Partial<Settings>): Promise<void> {
+  parseOrRefuse(v.partial(SettingsSchema), changes);
   const rows = Object.entries(changes).map(([key, value]) => ({
     key,
     value: JSON.stringify(value),

@@ -85,10 +85,12 @@ test('reopening a chapter keeps the place in it, and another chapter moves it', 
   expect(await call(endpoints.readingPlace)).toBe(verseKey(JONAH.id, 3, 1));
 });
 
-test('a place or mark on a verse that does not exist is passed over', async () => {
+test('a place or mark on a verse that does not exist is refused', async () => {
   const { call } = await start();
-  await call(endpoints.keepReadingPlace, 99_001_001);
-  await call(endpoints.setVerseMark, { verseKey: 1_001_999, kind: 'bookmark', marked: true });
+  const mark = { verseKey: 1_001_999, kind: 'bookmark', marked: true };
+  const refusal = { message: 'The Bible has no such verse.' };
+  await expect(call(endpoints.keepReadingPlace, 99_001_001)).rejects.toMatchObject(refusal);
+  await expect(call(endpoints.setVerseMark, mark)).rejects.toMatchObject(refusal);
   expect(await call(endpoints.readingPlace)).toBeNull();
   expect(await call(endpoints.marksOfKind, 'bookmark')).toEqual([]);
 });

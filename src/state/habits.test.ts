@@ -70,6 +70,16 @@ describe('days', () => {
     expect(await app.streak()).toBe(0);
   });
 
+  test('left open overnight, today and its ticks move on to the new day', async () => {
+    const app = await start('2027-01-14T23:58-05:00');
+    await app.addHabit('Rosary', { link: 'rosary' });
+    await app.addHabit('Angelus');
+    app.clock.moveTo('2027-01-15T07:00-05:00');
+    await app.tick('Angelus');
+    await app.call(endpoints.finishPractice, 'rosary');
+    expect(app.ticks()).toEqual(['Angelus 2027-01-15', 'Rosary 2027-01-15']);
+  });
+
   test('a future day cannot be ticked', async () => {
     const app = await start();
     await app.addHabit('Angelus');
@@ -99,7 +109,7 @@ describe('names', () => {
     expect(app.notice()).toContain('You already have a habit named “rosary”');
   });
 
-  test.each(['', '   ', 'x'.repeat(41)])('%j is no name', async (name) => {
+  test.each(['', '   ', '\0\x1B', 'x'.repeat(41)])('%j is no name', async (name) => {
     await expect((await start()).addHabit(name)).rejects.toMatchObject({ field: 'name' });
   });
 });
@@ -167,6 +177,15 @@ describe('linked habits', () => {
     await app.call(endpoints.finishPractice, 'chaplet:divine-mercy');
     await app.call(endpoints.finishPractice, 'chaplet:divine-mercy');
     expect(app.ticks().sort()).toEqual(['Any 2027-01-14', 'Mercy 2027-01-14']);
+  });
+
+  test('withdrawing leaves a tick earned under an earlier link', async () => {
+    const app = await start();
+    await app.addHabit('Sunday', { link: 'rosary' });
+    await app.call(endpoints.finishPractice, 'rosary');
+    await app.addHabit('Sunday', { link: 'mass' });
+    await withdrawPractice(app.user, 'mass', app.today());
+    expect(app.ticks()).toEqual(['Sunday 2027-01-14']);
   });
 
   test('withdrawing leaves a tick made by hand', async () => {

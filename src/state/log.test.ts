@@ -48,6 +48,7 @@ describe('what is typed', () => {
     ]),
     ...['2x', '', '1e1', '0x2', '1,5,0', '1:30'].map((hours) => ['hours', hours, /as a number/]),
     ['day', '2027-01-15', /future/],
+    ['day', '1899-12-31', /before 1900/],
     ['day', '2026-02-30', /Choose a date/],
   ])('%s "%s" is refused beside its field', async (field, value, message) => {
     const app = await start();

@@ -137,6 +137,7 @@ describe('a confession', () => {
 
   test.each([
     ['2027-01-15', 'The date cannot be in the future.'],
+    ['1899-12-31', 'The date cannot be before 1900.'],
     [TODAY, 'A confession is already recorded on that day.'],
   ])('cannot be moved to %s', async (day, message) => {
     await app.call(endpoints.saveConfession, { id: 'later', day: TODAY });

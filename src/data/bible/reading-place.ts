@@ -1,15 +1,15 @@
-import { isVerse } from '../../domain/bible/addresses';
+import { requireVerse } from '../../domain/bible/addresses';
 import { chapterRange, type ChapterAddress } from '../../domain/scripture/chapters';
 import type { VerseKey } from '../../domain/scripture/verse-key';
 import type { UserDb } from '../user-db';
 
 export async function readPlace(user: UserDb): Promise<VerseKey | null> {
   const place = await user.selectFrom('readingPlace').select('verseKey').executeTakeFirst();
-  // A backup may have brought any number.
-  return place && isVerse(place.verseKey) ? place.verseKey : null;
+  return place?.verseKey ?? null;
 }
 
 export async function keepPlace(user: UserDb, verseKey: VerseKey) {
+  requireVerse(verseKey);
   await user.replaceInto('readingPlace').values({ id: 1, verseKey }).execute();
 }
 

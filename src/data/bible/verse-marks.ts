@@ -1,4 +1,4 @@
-import { isVerse } from '../../domain/bible/addresses';
+import { requireVerse } from '../../domain/bible/addresses';
 import type { MarkKind, VerseMark } from '../../domain/bible/marks';
 import type { Stamp } from '../../domain/moment';
 import type { VerseRange } from '../../domain/scripture/verse-key';
@@ -10,6 +10,7 @@ export async function setVerseMark(
   now: Stamp,
 ) {
   if (marked) {
+    requireVerse(verseKey);
     await user
       .insertInto('verseMark')
       .values({ verseKey, kind, createdAt: now.at, day: now.day })
@@ -31,12 +32,11 @@ export const listMarksIn = (user: UserDb, { first, last }: VerseRange): Promise<
     .execute();
 
 /** Newest first. */
-export async function listMarksOfKind(user: UserDb, kind: MarkKind) {
-  const marks = await user
+export function listMarksOfKind(user: UserDb, kind: MarkKind) {
+  return user
     .selectFrom('verseMark')
     .select(['verseKey', 'kind', 'day'])
     .where('kind', '=', kind)
     .orderBy('createdAt', 'desc')
     .execute();
-  return marks.filter(({ verseKey }) => isVerse(verseKey));
 }

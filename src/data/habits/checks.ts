@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import { monthOf, monthSpan, weekSpan, type Day, type DaySpan } from '../../domain/day';
 import type { Tally } from '../../domain/habits/checklist';
 import type { Instant, Stamp } from '../../domain/moment';
-import { Refusal } from '../../domain/refusal';
+import { pastDaySchema } from '../../domain/record-day';
+import { parseOrRefuse } from '../../domain/refusal';
 import type { UserDb } from '../user-db';
 
 export interface Tick {
@@ -13,7 +14,7 @@ export interface Tick {
 }
 
 export async function setTick(user: UserDb, { habitId, day, done }: Tick, now: Stamp) {
-  if (day > now.day) throw new Refusal('A day that has not come yet cannot be ticked.');
+  parseOrRefuse(pastDaySchema(now.day), day);
   if (done) {
     await user
       .insertInto('habitCheck')

@@ -48,7 +48,8 @@ export async function saveHabit(user: UserDb, draft: HabitDraft & { id: string }
   const { id } = draft;
   const { schedule, ...fields } = parseOrRefuse(HabitDraftSchema, draft);
   const habits = await listHabits(user);
-  const paused = habits.some((habit) => habit.id === id && habit.archived);
+  const before = habits.find((habit) => habit.id === id);
+  const paused = before?.archived ?? false;
   const namesake = findNamesake(habits, { id, name: fields.name });
   if (namesake && !paused) {
     throw new Refusal(`You already have a habit named “${namesake.name}”.`, 'name');
@@ -60,6 +61,10 @@ export async function saveHabit(user: UserDb, draft: HabitDraft & { id: string }
     .onConflict((conflict) => conflict.column('id').doUpdateSet(fields))
     .execute();
   await beginPeriod(user, id, { fromDay: now.day, schedule, paused });
+  if (before && before.link !== fields.link) {
+    // Removing a record of the new practice must not take back a tick that the old one earned.
+    await user.updateTable('habitCheck').set({ automatic: 0 }).where('habitId', '=', id).execute();
+  }
 }
 
 export async function setArchived(

@@ -1,7 +1,8 @@
-import { isDay, type Day } from '../../domain/day';
+import type { Day } from '../../domain/day';
 import type { Confession } from '../../domain/mercy/confession';
 import type { Stamp } from '../../domain/moment';
-import { Refusal } from '../../domain/refusal';
+import { pastDaySchema } from '../../domain/record-day';
+import { parseOrRefuse, Refusal } from '../../domain/refusal';
 import { finishPractice, withdrawPractice } from '../habits/practices';
 import type { UserDb } from '../user-db';
 import { eraseExamination } from './saved-examination';
@@ -30,8 +31,7 @@ async function withdrawIfLast(user: UserDb, day: Day) {
 export async function saveConfession(user: UserDb, { id, day }: Confession, now: Stamp) {
   const before = await confessionWith(user, 'id', id);
   if (before?.day === day) return;
-  if (!isDay(day)) throw new Refusal('That is not a date.');
-  if (day > now.day) throw new Refusal('The date cannot be in the future.');
+  parseOrRefuse(pastDaySchema(now.day), day);
 
   if (!(await confessionWith(user, 'day', day))) {
     await user

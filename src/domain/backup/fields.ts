@@ -1,23 +1,14 @@
 import * as v from 'valibot';
 
-import { isDay, type Day } from '../day';
-import { BOOKS } from '../scripture/books';
-import { douayVerses } from '../scripture/douay-verses';
-import { splitVerseKey } from '../scripture/verse-key';
+import { isVerse } from '../bible/addresses';
+import type { Day } from '../day';
+import { isRecordDay } from '../record-day';
 
 // A message here ends the sentence "habitCheck, row 3: day …".
 
-// Screens walk from a record's day to today, which a date in the year 1 would make endless.
-const isLikelyDay = (value: unknown) => isDay(value) && value >= '1900' && value < '2200';
-
 const TIME_WITH_ZONE = /^.{10}T\d\d:\d\d:\d\d(\.\d{1,9})?(Z|[+-]\d\d:\d\d)$/;
 
-function isVerse(key: number) {
-  const { bookId, chapter } = splitVerseKey(key);
-  return BOOKS[bookId - 1] !== undefined && douayVerses(bookId, chapter).includes(key);
-}
-
-export const day = v.custom<Day>(isLikelyDay, 'is not a real date');
+export const day = v.custom<Day>(isRecordDay, 'is not a real date');
 
 export const instant = v.pipe(
   v.string(),
@@ -26,7 +17,7 @@ export const instant = v.pipe(
   v.check(
     (value) =>
       TIME_WITH_ZONE.test(value) &&
-      isLikelyDay(value.slice(0, 10)) &&
+      isRecordDay(value.slice(0, 10)) &&
       !Number.isNaN(Date.parse(value)),
     'is not a real date and time with its zone',
   ),

@@ -9,6 +9,7 @@ import { SettingsSchema } from '../settings';
 import { day, flag, id, instant, verseKey, whole } from './fields';
 
 const { name, category, link } = HabitDraftSchema.entries;
+const { type, hours, note } = LogEntrySchema.entries;
 
 /** A row of each table in a backup. A table comes after those that it points at. */
 export const ROW_SCHEMAS = {
@@ -91,7 +92,7 @@ export const ROW_SCHEMAS = {
   }),
   novenaDayDone: v.object({ runId: id, dayNumber: whole(1, 9), day, doneAt: instant }),
 
-  logEntry: v.object({ id, ...LogEntrySchema.entries, day, createdAt: instant }),
+  logEntry: v.object({ id, type, day, hours, note, createdAt: instant }),
   sacramentEvent: v.object({
     id,
     type: v.picklist(['confession', 'communion', 'other']),

@@ -1,3 +1,4 @@
+import { Refusal } from '../refusal';
 import { bookById, bookBySlug, BOOKS } from '../scripture/books';
 import { chapterRange, type ChapterAddress } from '../scripture/chapters';
 import { douayVerses } from '../scripture/douay-verses';
@@ -13,6 +14,10 @@ export function findChapter(slug: string, number: string): ChapterAddress | null
 export function isVerse(key: number): boolean {
   const { bookId, chapter } = splitVerseKey(key);
   return bookId >= 1 && bookId <= BOOKS.length && douayVerses(bookId, chapter).includes(key);
+}
+
+export function requireVerse(key: number): void {
+  if (!isVerse(key)) throw new Refusal('The Bible has no such verse.');
 }
 
 /** Runs on into the next book. Null after the Apocalypse. */

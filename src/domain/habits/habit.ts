@@ -21,7 +21,7 @@ const LONGEST_NAME = 40;
 const tidyName = (name: string) =>
   name
     .normalize('NFC')
-    .replace(/[\s\u200B]+/g, ' ')
+    .replace(/[\s\u200B\p{Cc}]+/gu, ' ')
     .trim();
 
 // Phone keyboards curl apostrophes and desktop ones do not.

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import { isDay, type Day } from '../day';
+import type { Day } from '../day';
+import { pastDaySchema } from '../record-day';
 import { roundHours } from './hours';
 
 export const LOG_TYPES = ['mass', 'service', 'charity'] as const;
@@ -17,10 +18,9 @@ const LONGEST_NOTE = 500;
 
 const HOURS_RANGE = 'Hours must be more than 0 and no more than 24.';
 
-/** What a stored entry holds. Its day may lie ahead of today, as after a flight west. */
+/** What the form and a backup both ask of an entry. */
 export const LogEntrySchema = v.object({
   type: v.picklist(LOG_TYPES),
-  day: v.custom<Day>(isDay, 'Choose a date.'),
   hours: v.pipe(v.number(), v.gtValue(0, HOURS_RANGE), v.maxValue(24, HOURS_RANGE)),
   note: v.pipe(
     v.string(),
@@ -33,10 +33,10 @@ export const LogEntrySchema = v.object({
 
 /** An entry as it is typed into the form. */
 export function logDraftSchema(latestDay: Day) {
-  const { type, day, hours, note } = LogEntrySchema.entries;
+  const { type, hours, note } = LogEntrySchema.entries;
   return v.object({
     type,
-    day: v.pipe(day, v.maxValue(latestDay, 'The date cannot be in the future.')),
+    day: pastDaySchema(latestDay),
     hours: v.pipe(
       v.string(),
       // Many keypads offer only a decimal comma, and some type full-width digits.
@@ -53,7 +53,11 @@ export function logDraftSchema(latestDay: Day) {
 
 export type LogDraft = v.InferInput<ReturnType<typeof logDraftSchema>>;
 
-export type LogEntry = v.InferOutput<typeof LogEntrySchema> & { id: string; communion: boolean };
+export type LogEntry = v.InferOutput<typeof LogEntrySchema> & {
+  id: string;
+  day: Day;
+  communion: boolean;
+};
 
 /** Today, unless the entry was already stored under a later day, before a flight west. */
 export const latestDayFor = (today: Day, storedDay = today) =>
