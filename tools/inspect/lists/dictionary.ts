@@ -1,15 +1,8 @@
 import type { ContentDb } from '../../../src/data/content-db';
-import { jsonList } from '../json-list';
+import { listTerms, readTerm } from '../../../src/data/library/dictionary';
 
 export async function list(content: ContentDb): Promise<object[]> {
-  const terms = await content
-    .selectFrom('dictionaryTerms')
-    .select(['id', 'term', 'topic', 'aliases', 'definition', 'seeAlso'])
-    .orderBy('position')
-    .execute();
-  return terms.map((term) => ({
-    ...term,
-    aliases: jsonList(term.aliases),
-    seeAlso: jsonList(term.seeAlso),
-  }));
+  const index = (await listTerms(content)).flatMap(({ entries }) => entries);
+  const terms = await Promise.all(index.map(({ id }) => readTerm(content, id)));
+  return terms.map((term) => ({ ...term, seeAlso: term?.seeAlso.map(({ id }) => id) }));
 }

@@ -1,14 +1,16 @@
 import type { ContentDb } from '../../../src/data/content-db';
-import { jsonList } from '../json-list';
+import { listSaints, readSaint } from '../../../src/data/library/saints';
 
 export async function list(content: ContentDb): Promise<object[]> {
-  const saints = await content.selectFrom('saints').selectAll().orderBy('position').execute();
   const links = await content.selectFrom('saintCelebrations').selectAll().execute();
-  const linksBySaint = Map.groupBy(links, ({ saintId }) => saintId);
-  return saints.map(({ position, ...saint }) => ({
-    ...saint,
-    patronage: jsonList(saint.patronage).join(', '),
-    aliases: jsonList(saint.aliases),
-    celebrations: (linksBySaint.get(saint.id) ?? []).map(({ celebrationId }) => celebrationId),
-  }));
+  async function describe({ id }: { id: string }) {
+    const saint = (await readSaint(content, id))!;
+    return {
+      ...saint,
+      patronage: saint.patronage.join(', '),
+      bio: saint.bio.join('\n'),
+      celebrations: links.filter(({ saintId }) => saintId === id).map((link) => link.celebrationId),
+    };
+  }
+  return Promise.all((await listSaints(content)).map(describe));
 }

@@ -1,12 +1,13 @@
 import type { ContentDb } from '../../../src/data/content-db';
-import { jsonList } from '../json-list';
+import { readQuestions } from '../../../src/data/library/trivia';
 
 export async function list(content: ContentDb): Promise<object[]> {
-  const questions = await content
+  const rows = await content
     .selectFrom('triviaQuestions')
-    .selectAll()
+    .select('id')
     .orderBy('bookId')
     .orderBy('id')
     .execute();
-  return questions.map((question) => ({ ...question, options: jsonList(question.options) }));
+  const ids = rows.map(({ id }) => id);
+  return (await readQuestions(content, ids)) ?? [];
 }

@@ -1,1 +1,0 @@
-export const jsonList = (column: string) => JSON.parse(column) as string[];
