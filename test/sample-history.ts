@@ -7,8 +7,8 @@ import { addDays, eachDay, weekdayOf, type Day } from '../src/domain/day';
 import type { HabitDraft } from '../src/domain/habits/habit';
 import { EVERY_DAY, type Schedule } from '../src/domain/habits/schedule';
 import { PLAN_OF_LIFE } from '../src/domain/habits/suggestions';
+import { journalText } from '../src/domain/journal/journal-text';
 import { BOOKS } from '../src/domain/scripture/books';
-import { foldText } from '../src/domain/search/fold';
 
 const OWN_HABITS = [
   'Morning offering',
@@ -205,8 +205,7 @@ async function write(user: UserDb, { lastDay, days: dayCount, habits: habitCount
     'journalText',
     entries.map(({ day, text }) => ({
       entryId: `entry-${day}`,
-      excerpt: text,
-      folded: foldText(text),
+      ...journalText(text),
     })),
   );
 

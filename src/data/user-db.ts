@@ -1,10 +1,13 @@
 import type { Generated, Kysely } from 'kysely';
 
+import type { MarkKind } from '../domain/bible/marks';
 import type { Day } from '../domain/day';
 import type { HabitCategory } from '../domain/habits/habit';
 import type { Practice } from '../domain/habits/practice';
 import type { Schedule } from '../domain/habits/schedule';
+import type { LogType } from '../domain/log/log-entry';
 import type { Instant } from '../domain/moment';
+import type { NovenaRun } from '../domain/novenas/run';
 
 type Flag = 0 | 1;
 
@@ -47,7 +50,7 @@ export interface UserTables {
   /** A row for each day on which the chapter was read. */
   chapterRead: { bookId: number; chapter: number; day: Day; readAt: Instant };
   readingPlace: { id: 1; verseKey: number };
-  verseMark: { verseKey: number; kind: 'bookmark' | 'highlight'; createdAt: Instant; day: Day };
+  verseMark: { verseKey: number; kind: MarkKind; createdAt: Instant; day: Day };
   /** A finished run that was reset stays, no longer current, and so keeps its plant. */
   planRun: { id: string; planId: string; startDay: Day; completedDay: Day | null; current: Flag };
   planDayDone: { runId: string; dayNumber: number; day: Day; doneAt: Instant };
@@ -71,19 +74,12 @@ export interface UserTables {
     day: Day;
   };
   favouritePrayer: { prayerId: string };
-  novenaRun: {
-    id: string;
-    devotionId: string;
-    startDay: Day;
-    status: 'active' | 'completed' | 'abandoned';
-    intention: string;
-    endedDay: Day | null;
-  };
+  novenaRun: Omit<NovenaRun, 'prayed'>;
   novenaDayDone: { runId: string; dayNumber: number; day: Day; doneAt: Instant };
 
   logEntry: {
     id: string;
-    type: 'mass' | 'service' | 'charity';
+    type: LogType;
     day: Day;
     hours: number;
     note: string;

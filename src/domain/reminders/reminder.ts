@@ -5,6 +5,7 @@ import { WEEKDAYS } from '../day-format';
 import type { Tally } from '../habits/checklist';
 import type { Practice } from '../habits/practice';
 import type { Schedule } from '../habits/schedule';
+import { dueDay, nextDayNumber } from '../plans/schedule';
 
 export const TimeSchema = v.pipe(v.string(), v.isoTime('Choose a time of day.'));
 
@@ -49,10 +50,8 @@ export interface RunProgress {
 
 /** A novena or a plan asks for one of its days a day, however far behind it is. */
 export function runDue({ startDay, done }: RunProgress, today: Day): Due {
-  const doneNumbers = new Set(done.map(({ dayNumber }) => dayNumber));
-  let unbroken = 0;
-  while (doneNumbers.has(unbroken + 1)) unbroken++;
-  const scheduled = addDays(startDay, unbroken);
+  const doneNumbers = done.map(({ dayNumber }) => dayNumber);
+  const scheduled = dueDay({ startDay }, nextDayNumber(doneNumbers, Infinity) ?? 1);
   const free = done.some(({ day }) => day === today) ? addDays(today, 1) : today;
   return { from: scheduled > free ? scheduled : free, weekdays: WEEKDAYS };
 }
