@@ -11,6 +11,7 @@ import { createSearchIndex } from '../search-index';
 import { writeDatabase } from '../write-database';
 import { step as saints } from './30-saints';
 import { step as dictionary } from './31-dictionary';
+import { step as novenas } from './40-novenas';
 
 let content;
 
@@ -31,7 +32,11 @@ beforeAll(async () => {
     ],
   });
   const file = path.join(contentDir, 'content.db');
-  await writeDatabase(file, [saints, dictionary], { textsDir: null, contentDir, report() {} });
+  await writeDatabase(file, [saints, dictionary, novenas], {
+    textsDir: null,
+    contentDir,
+    report() {},
+  });
   content = connect(nodeDriver(new DatabaseSync(file, { readOnly: true })));
 });
 

@@ -1,5 +1,4 @@
 import type { ContentDb } from '../../../src/data/content-db';
-import { findDevotions } from '../../../src/data/novenas/catalogue';
 import { readNovena } from '../../../src/data/novenas/novenas';
 import { LOCKED_FEATURES } from '../../../src/domain/access';
 
@@ -8,6 +7,6 @@ export async function list(content: ContentDb): Promise<object[]> {
     const { days, ...novena } = (await readNovena(content, id))!;
     return { ...novena, kind: 'novena', premium: 'novenas' in LOCKED_FEATURES, steps: days };
   }
-  const { entries } = await findDevotions(content, '');
-  return Promise.all(entries.filter(({ kind }) => kind === 'novena').map(describe));
+  const novenas = await content.selectFrom('novenas').select('id').orderBy('position').execute();
+  return Promise.all(novenas.map(describe));
 }
