@@ -21,8 +21,8 @@ test('an episode is free to read, finish and unmark, apart from the Atlas', asyn
   await expect(button(page, 'Read today')).toBeVisible();
 
   await page.goto('/journey');
-  await expect(button(page, 'Episode 2: The Fall, next')).toBeVisible();
-  await button(page, 'Episode 1: Creation, read').click();
+  await expect(button(page, 'Episode 2: The Fall, Genesis, next')).toBeVisible();
+  await button(page, 'Episode 1: Creation, Genesis, read').click();
   await button(page, 'Unmark this episode').click();
   await button(page, 'Back').click();
   await expect(button(page, 'Begin: Creation')).toBeVisible();

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type Glyph } from './icon';
@@ -31,13 +31,18 @@ export function Row({
   style,
   ...props
 }: RowProps) {
+  const detailId = useId();
   const leadsOn = onPress && !props.role && !trailing && !beside;
   const body = (
     <Line gap={14} style={styles.body}>
       {icon ? <Icon glyph={icon} tone="accent" /> : leading}
       <Column fill gap={0}>
         <Text variant="label">{title}</Text>
-        {detail ? <Text variant="caption">{detail}</Text> : null}
+        {detail ? (
+          <Text id={detailId} variant="caption">
+            {detail}
+          </Text>
+        ) : null}
       </Column>
       {leadsOn ? <Icon glyph={ChevronRight} tone="quiet" size={18} /> : trailing}
     </Line>
@@ -45,7 +50,13 @@ export function Row({
   return (
     <Line gap={4} style={style}>
       {onPress ? (
-        <Touchable {...props} onPress={onPress} style={styles.target}>
+        <Touchable
+          // A label hides the detail from a browser's screen reader, which takes no hint.
+          aria-describedby={detail && props['aria-label'] ? detailId : undefined}
+          {...props}
+          onPress={onPress}
+          style={styles.target}
+        >
           {body}
         </Touchable>
       ) : (

@@ -32,7 +32,7 @@ export function Milestone({ episode, standing, course, step, onHeight }: Props) 
   const alignment = { textAlign: onRight ? 'right' : 'left' } as const;
   return (
     <Touchable
-      aria-label={`Episode ${position}: ${title}, ${standing}`}
+      aria-label={`Episode ${position}: ${title}, ${booksOf(episode).join(', ')}, ${standing}`}
       onPress={() => router.push(`/journey/${id}`)}
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
       style={[

@@ -28,7 +28,7 @@ export function DateField({ label, value, detail, error, onChange }: Props) {
   return (
     <Field label={label} error={error}>
       <Touchable
-        aria-label={`${label}: ${formatDate(value)}`}
+        aria-label={`${label}: ${formatDate(value)}${detail ? `, ${detail}` : ''}`}
         onPress={() => setChoosing(true)}
         style={styles.box}
       >

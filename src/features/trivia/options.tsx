@@ -51,12 +51,7 @@ export function Options({ question, chosen, onChoose }: Props) {
             {face}
           </View>
         ) : (
-          <Touchable
-            key={option}
-            aria-label={option}
-            onPress={() => onChoose(index)}
-            style={styles.option}
-          >
+          <Touchable key={option} onPress={() => onChoose(index)} style={styles.option}>
             {face}
           </Touchable>
         );
