@@ -33,6 +33,18 @@
       #root {
         display: flex;
       }
+      /* One gold, at 3:1 against both themes. Without specificity, so that a component may differ. */
+      :where(:focus-visible) {
+        outline: 2px solid #9a7420;
+        outline-offset: 2px;
+      }
+      /* Tabs and scrolling pages reach the window's edge. */
+      :where([role='tab'], div:not([role])) {
+        outline-offset: -2px;
+      }
+      :where(h1) {
+        outline: none;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #16140f;

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { goBack } from './go-back';
 import { Column, Line } from './layout';
+import { PageHeading } from './page-heading';
 import { Text } from './text';
 import { COLUMN_WIDTH, makeStyles, PAGE_MARGIN } from './theme';
 
@@ -61,9 +62,7 @@ export function ScreenTitle({ title, eyebrow, subtitle }: TitleProps) {
   return (
     <Column gap={4}>
       {eyebrow ? <Text variant="eyebrow">{eyebrow}</Text> : null}
-      <Text variant="title" level={1}>
-        {title}
-      </Text>
+      <PageHeading>{title}</PageHeading>
       {subtitle ? <Text variant="subtitle">{subtitle}</Text> : null}
     </Column>
   );
@@ -75,6 +74,8 @@ export function Screen({ title, eyebrow, subtitle, children, ...frame }: FramePr
   return (
     <ScreenFrame {...frame}>
       <ScrollView
+        // So that a keyboard can scroll a page that has no controls.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.column, styles.spaced]}
       >

@@ -5,7 +5,7 @@ import type { Day } from '../../domain/day';
 import { formatDate } from '../../domain/day-format';
 import type { JournalDraft } from '../../domain/journal/journal-entry';
 import { Column, Line } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { PageHeading } from '../../ui/page-heading';
 import { PAGE_MARGIN } from '../../ui/theme';
 import type { Autosave } from './autosave';
 import { CelebrationLine } from './celebration-line';
@@ -34,9 +34,7 @@ export function EntryHeading({ day, autosave, hidden }: Props) {
       contentContainerStyle={styles.content}
     >
       <Column gap={2}>
-        <Text variant="title" level={1}>
-          {formatDate(day)}
-        </Text>
+        <PageHeading>{formatDate(day)}</PageHeading>
         <CelebrationLine day={day} />
       </Column>
       <Line wrap gap={8}>

@@ -5,6 +5,7 @@ import { plural } from '../../domain/plural';
 import type { Prayer } from '../../domain/prayer/prayer';
 import { formatTimeSpent } from '../../domain/prayer/stopwatch';
 import { Button } from '../../ui/button';
+import { PageHeading } from '../../ui/page-heading';
 import { ScreenFrame, useScreenStyles } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
@@ -54,9 +55,9 @@ export function Silence({ prayer, length }: { prayer: Prayer; length: number }) 
     <ScreenFrame parent="/prayers" footer={footer}>
       <ScrollView contentContainerStyle={[useScreenStyles().column, styles.middle]}>
         <Ring fraction={seconds / length} />
-        <Text variant="title" level={1} centred aria-live="polite">
+        <PageHeading centred aria-live="polite">
           {isOver ? 'Amen' : 'Be still'}
-        </Text>
+        </PageHeading>
         <Text role="timer" variant="subtitle" centred>
           {isOver ? `${formatTimeSpent(seconds)} of silence` : left}
         </Text>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { parseCitation } from '../../domain/scripture/citation';
 import { jumpFor } from '../../domain/search/jump';
+import { PageHeading } from '../../ui/page-heading';
 import { ScreenFrame } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { PAGE_MARGIN } from '../../ui/theme';
@@ -39,6 +40,7 @@ export function SearchScreen() {
   );
   return (
     <ScreenFrame parent="/" bar={field}>
+      {request.typed.trim() !== '' && <PageHeading style={styles.unseen}>Search</PageHeading>}
       <View style={styles.body}>
         {request.typed.trim() === '' ? (
           <Examples onChoose={(typed) => change({ typed, group: 'all', part: 'all' })} />
@@ -58,5 +60,6 @@ export function SearchScreen() {
 
 const styles = StyleSheet.create({
   field: { marginRight: PAGE_MARGIN - 8 },
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden' },
   body: { flex: 1, paddingTop: 8 },
 });

@@ -13,6 +13,7 @@ import {
 import { useMarkQuestionSeenMutation, useSaveAttemptMutation } from '../../state/trivia';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
+import { PageHeading } from '../../ui/page-heading';
 import { ProgressBar } from '../../ui/progress-bar';
 import { ScreenFrame, useScreenStyles } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -96,9 +97,7 @@ export function QuestionPage({ quiz, questions, question }: Props) {
           onLayout={({ nativeEvent }) => (heights.current.question = nativeEvent.layout.height)}
         >
           <ProgressBar label="Questions answered" fraction={answers.length / QUIZ_LENGTH} />
-          <Text variant="heading" level={1}>
-            {question.prompt}
-          </Text>
+          <PageHeading variant="heading">{question.prompt}</PageHeading>
           <Options question={question} chosen={chosen} onChoose={choose} />
         </Column>
         {answered && <VerseCard citation={question.ref} />}

@@ -2,9 +2,9 @@ import { useMemo, useState, type ComponentProps, type ReactElement } from 'react
 import { StyleSheet, View } from 'react-native';
 
 import type { IndexMatches, IndexSection } from '../../domain/library/sections';
+import { PageHeading } from '../../ui/page-heading';
 import { ScreenFrame, useScreenStyles } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
-import { Text } from '../../ui/text';
 import { PAGE_MARGIN } from '../../ui/theme';
 import { Loaded, type Query } from '../loaded';
 import { EntryList, type IndexLine } from './entry-list';
@@ -63,11 +63,7 @@ export function IndexScreen({
   return (
     <ScreenFrame
       parent="/library"
-      bar={
-        <Text variant="heading" level={1}>
-          {title}
-        </Text>
-      }
+      bar={<PageHeading variant="heading">{title}</PageHeading>}
       actions={index}
     >
       <View style={listColumn}>

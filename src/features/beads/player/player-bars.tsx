@@ -12,6 +12,7 @@ import { useSetting } from '../../../state/hooks';
 import { Button, IconButton } from '../../../ui/button';
 import { goBack } from '../../../ui/go-back';
 import { Column, Line } from '../../../ui/layout';
+import { PageHeading } from '../../../ui/page-heading';
 import { useScreenStyles } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 
@@ -27,9 +28,9 @@ export const TopBar = memo(function TopBar({
     <Line gap={0} style={useScreenStyles().bar}>
       <IconButton label="Close" icon={X} onPress={() => goBack(parent)} />
       <Column fill>
-        <Text variant="eyebrow" level={1} centred>
+        <PageHeading variant="eyebrow" centred>
           {title}
-        </Text>
+        </PageHeading>
       </Column>
       <IconButton label="Options" icon={SlidersHorizontal} onPress={() => onOptions(true)} />
     </Line>

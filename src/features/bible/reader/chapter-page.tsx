@@ -14,6 +14,7 @@ import type { ChapterAddress } from '../../../domain/scripture/chapters';
 import type { Verse } from '../../../domain/scripture/passage';
 import { Button } from '../../../ui/button';
 import { Column } from '../../../ui/layout';
+import { PageHeading } from '../../../ui/page-heading';
 import { useScreenStyles } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { USUAL_VERSE_HEIGHT, Verses } from '../../../widgets/passage/verses';
@@ -54,9 +55,7 @@ export function ChapterPage({ bookId, chapter, verses, summary, linkedKey }: Pro
       contentContainerStyle={[column, !landed && styles.unseen]}
     >
       <Column gap={6} onLayout={measureHeading} style={styles.heading}>
-        <Text variant="title" level={1} centred>
-          {chapterTitle(address)}
-        </Text>
+        <PageHeading centred>{chapterTitle(address)}</PageHeading>
         {douayTitle && (
           <Text variant="caption" centred>
             {inTheDouay(douayTitle)}
