@@ -24,8 +24,8 @@ import { NOW } from './every-table';
 
 const TODAY = NOW.day;
 const MONTH = { first: '2027-01-01', last: '2027-01-31' };
-const [PLAN, NOVENA] = ['mark', 'saint-joseph'];
-const LINKS = ['scripture', 'prayer', 'mass', 'confession', 'rosary'];
+const [PLAN, NOVENA] = ['psalms', 'saint-joseph'];
+export const LINKS = ['scripture', 'prayer', 'mass', 'confession', 'rosary'];
 
 /** An argument for each query of the person's records. */
 export const QUERIES = {
