@@ -67,6 +67,16 @@ test('the Easter Vigil has seven readings, the epistle, their psalms and the Gos
   expect(readings[16].citations).toEqual(['Mark 16:1-7']);
 });
 
+test.each([
+  ['2027-02-21', ['Mark 9:2-10']],
+  ['2027-02-28', ['John 2:13-25', 'John 4:5-42']],
+  ['2027-03-07', ['John 3:14-21', 'John 9:1-41']],
+  ['2028-04-02', ['John 8:1-11', 'John 11:1-45']],
+  ['2026-03-08', ['John 4:5-42']],
+])('with the Scrutinies, the Lenten Sunday %s offers %j', async (day, gospels) => {
+  expect((await read(day)).map((mass) => cited(mass, 'gospel')[0])).toEqual(gospels);
+});
+
 test('Palm Sunday begins with the procession', async () => {
   const [{ readings }] = await read('2027-03-21');
   expect(readings[0]).toMatchObject({

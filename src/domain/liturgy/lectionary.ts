@@ -5,6 +5,7 @@ export const LECTIONARY_MASSES = [
   'night',
   'dawn',
   'chrism',
+  'scrutiny',
   'vigil',
   'extended_vigil',
   'easter_vigil',

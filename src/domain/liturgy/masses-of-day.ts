@@ -20,12 +20,16 @@ const PRINCIPAL_MASS_TITLES: Record<string, string> = {
 const OCCASIONS: Partial<Record<LectionaryMass, string>> = {
   optional: 'Suggested readings',
   chrism: 'At the cathedral, often on an earlier day',
+  scrutiny: 'At the Scrutinies, and allowed at any Mass',
   vigil: 'In the evening',
   extended_vigil: 'In the evening',
 };
 
 /** Sunday feasts that have one reading before the Gospel in the years when they fall on a weekday. */
 const SUNDAY_FEASTS = ['baptism_of_the_lord', 'holy_family_of_jesus_mary_and_joseph'];
+
+/** Their readings of Year A, which prepare adults for Baptism, may be used in every year. */
+const SCRUTINY_SUNDAYS = ['lent_3_sunday', 'lent_4_sunday', 'lent_5_sunday'];
 
 const cyclesOf = (day: OrdoDay): Cycle[] => [day.sundayCycle, day.weekdayCycle, '*'];
 
@@ -93,6 +97,14 @@ export function massesOfDay(
       return { ...suggested, occasion, colour, readings };
     }),
   ];
+  if (SCRUTINY_SUNDAYS.includes(today.celebrationId) && today.sundayCycle !== 'A') {
+    masses.push({
+      ...principalMass(lectionary, { ...today, sundayCycle: 'A' }),
+      id: 'scrutiny',
+      title: 'Readings of Year A',
+      occasion: OCCASIONS.scrutiny,
+    });
+  }
   // A solemnity of the Lord keeps its own evening when a saint's follows it.
   if (tomorrow && today.rank !== 'solemnity') {
     const { celebrationId, title } = tomorrow;
