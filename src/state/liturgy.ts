@@ -1,6 +1,6 @@
 import { readLiturgicalDay } from '../data/calendar/days';
 import { readMasses } from '../data/calendar/masses';
-import type { Day } from '../domain/day';
+import { addDays, type Day } from '../domain/day';
 import { isSaturdayEvening } from '../domain/liturgy/sunday-eve';
 import { api, fromContent } from './api';
 import { useAppSelector, useSetting } from './hooks';
@@ -23,6 +23,13 @@ export const useMasses = (day: Day) => useMassesQuery({ day, choice: useSetting(
 
 export const useIsSaturdayEvening = () =>
   useAppSelector((state) => isSaturdayEvening(selectToday(state), selectWallClock(state)));
+
+/** Tomorrow, while this evening's Mass is Sunday's. Easter's eve has the Vigil instead. */
+export function useAnticipatedSunday(): Day | null {
+  const today = useAppSelector(selectToday);
+  const kept = useLiturgicalDay(today).currentData;
+  return useIsSaturdayEvening() && kept && kept.season !== 'triduum' ? addDays(today, 1) : null;
+}
 
 /** The date from midnight to midnight, whenever the person's own day ends. */
 export const useCivilDay = (): Day =>

@@ -1,8 +1,8 @@
 import { useFinishPracticeMutation, useHabitsQuery } from '../../state/habits';
-import { useNotice } from '../../state/hooks';
 import { Button } from '../../ui/button';
 import { goBack } from '../../ui/go-back';
 import { Column } from '../../ui/layout';
+import { Text } from '../../ui/text';
 import { MakeHabit } from '../../widgets/make-habit';
 
 /** Whichever date's readings they were, they were read today. */
@@ -11,19 +11,21 @@ export function FinishReadings() {
   const linked = useHabitsQuery().data?.filter(
     ({ link, archived }) => link === 'scripture' && !archived,
   );
-  const notify = useNotice();
 
   async function finish() {
     const { error } = await finishPractice('scripture');
-    if (error) return;
-    if (linked?.length) notify(`Ticked for today: ${linked.map(({ name }) => name).join(', ')}`);
-    goBack();
+    if (!error) goBack();
   }
 
   return (
-    <Column gap={4}>
+    <Column gap={8}>
       <Button label="I have read these" disabled={isLoading || isSuccess} onPress={finish} />
       {linked?.length === 0 && <MakeHabit name="Daily readings" link="scripture" />}
+      {linked?.length ? (
+        <Text variant="caption" centred>
+          This ticks {linked.map(({ name }) => `“${name}”`).join(' and ')} for today.
+        </Text>
+      ) : null}
     </Column>
   );
 }

@@ -48,7 +48,12 @@ export function MassReadings({ masses, onSkipTo, children }: Props) {
       )}
       <Column key={mass.id} gap={20}>
         {mass.readings.map((reading, index) => (
-          <View key={index} ref={reading.kind === 'gospel' ? gospel : null} collapsable={false}>
+          <View
+            key={index}
+            ref={reading.kind === 'gospel' ? gospel : null}
+            collapsable={false}
+            tabIndex={-1}
+          >
             <ReadingSection reading={reading} />
           </View>
         ))}

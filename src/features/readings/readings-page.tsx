@@ -1,11 +1,12 @@
 import { useRef, type ComponentRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { addDays, type Day } from '../../domain/day';
+import type { Day } from '../../domain/day';
 import { formatWeekdayDate } from '../../domain/day-format';
 import { useToday } from '../../state/hooks';
-import { useIsSaturdayEvening, useLiturgicalDay, useMasses } from '../../state/liturgy';
+import { useAnticipatedSunday, useLiturgicalDay, useMasses } from '../../state/liturgy';
 import { RowCard } from '../../ui/card';
+import { moveFocus } from '../../ui/move-focus';
 import { ScreenTitle, useScreenStyles } from '../../ui/screen';
 import { SundayReadingsRow } from '../../widgets/liturgy/sunday-readings-row';
 import { Loaded } from '../../widgets/loaded';
@@ -14,7 +15,7 @@ import { MassReadings, type Place } from './mass-readings';
 export function ReadingsPage({ day, onOpen }: { day: Day; onOpen: (day: Day) => void }) {
   const styles = useScreenStyles();
   const today = useToday();
-  const offersSunday = useIsSaturdayEvening() && day === today;
+  const sunday = useAnticipatedSunday();
   const liturgicalDay = useLiturgicalDay(day).currentData;
   const page = useRef<ComponentRef<typeof ScrollView>>(null);
   const column = useRef<Place>(null);
@@ -22,6 +23,7 @@ export function ReadingsPage({ day, onOpen }: { day: Day; onOpen: (day: Day) => 
   function skipTo(place: Place) {
     if (!column.current) return;
     place.measureLayout(column.current, (_, y) => page.current?.scrollTo({ y, animated: false }));
+    moveFocus(place);
   }
 
   return (
@@ -34,9 +36,9 @@ export function ReadingsPage({ day, onOpen }: { day: Day; onOpen: (day: Day) => 
         <Loaded query={useMasses(day)}>
           {(masses) => (
             <MassReadings masses={masses} onSkipTo={skipTo}>
-              {offersSunday && (
+              {sunday && day === today && (
                 <RowCard>
-                  <SundayReadingsRow sunday={addDays(day, 1)} onOpen={onOpen} />
+                  <SundayReadingsRow sunday={sunday} onOpen={onOpen} />
                 </RowCard>
               )}
             </MassReadings>

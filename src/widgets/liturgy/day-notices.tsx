@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 
 import { addDays, type Day } from '../../domain/day';
-import { isInCalendar } from '../../domain/liturgy/calendar-span';
 import { observanceOf, OBSERVANCES } from '../../domain/liturgy/observance';
-import { useSetting, useToday } from '../../state/hooks';
-import { useCivilDay, useIsSaturdayEvening, useLiturgicalDay } from '../../state/liturgy';
+import { useSetting } from '../../state/hooks';
+import { useAnticipatedSunday, useCivilDay, useLiturgicalDay } from '../../state/liturgy';
 import { RowCard } from '../../ui/card';
 import { Row, type RowProps } from '../../ui/row';
 import { OBSERVANCE_ICONS } from './observance-icons';
@@ -29,16 +28,15 @@ function useObservanceRow(when: 'Today' | 'Tomorrow', day: Day): RowProps | null
 /** The fast, abstinence or holy day of today and tomorrow, and Sunday's readings on its eve. */
 export function DayNotices() {
   const day = useCivilDay();
-  const sunday = addDays(useToday(), 1);
-  const offersSunday = useIsSaturdayEvening() && isInCalendar(sunday);
+  const sunday = useAnticipatedSunday();
   const today = useObservanceRow('Today', day);
   const tomorrow = useObservanceRow('Tomorrow', addDays(day, 1));
-  if (!today && !tomorrow && !offersSunday) return null;
+  if (!today && !tomorrow && !sunday) return null;
   return (
     <RowCard>
       {today && <Row {...today} />}
       {tomorrow && <Row {...tomorrow} />}
-      {offersSunday && (
+      {sunday && (
         <SundayReadingsRow
           sunday={sunday}
           onOpen={(date) => router.navigate(`/readings/${date}`)}

@@ -4,7 +4,7 @@ import type { HostInstance } from 'react-native';
 
 import type { NumberedVerse } from '../../domain/bible/numbering';
 import { useNotice } from '../../state/hooks';
-import { returnFocus } from './return-focus';
+import { moveFocus } from '../../ui/move-focus';
 import type { VerseSheet } from './verse-sheet';
 
 interface Opened {
@@ -32,7 +32,7 @@ export function useVerseSheet() {
   );
 
   const control = opened?.control;
-  useEffect(() => (control ? () => returnFocus(control) : undefined), [control]);
+  useEffect(() => (control ? () => moveFocus(control) : undefined), [control]);
 
   return {
     open,

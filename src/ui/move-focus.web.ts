@@ -1,0 +1,1 @@
+export const moveFocus = (control: HTMLElement) => control.focus({ preventScroll: true });

@@ -1,1 +1,0 @@
-export const returnFocus = (control: HTMLElement) => control.focus({ preventScroll: true });
