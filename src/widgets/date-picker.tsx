@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { addMonths, monthOf, type Day } from '../domain/day';
+import { formatWeekdayDate } from '../domain/day-format';
 import { Button } from '../ui/button';
 import { Dialog } from '../ui/dialog';
 import { Line } from '../ui/layout';
@@ -26,12 +27,13 @@ export function DatePicker({ value, today, last, onChoose, onClose }: Props) {
 
   function yearButton(months: number) {
     const target = addMonths(month, months);
+    const year = target.slice(0, 4);
     return (
       <Button
         kind="plain"
-        label={target.slice(0, 4)}
-        disabled={!!lastMonth && target > lastMonth}
-        onPress={() => setMonth(target)}
+        label={year}
+        disabled={!!lastMonth && `${year}-01` > lastMonth}
+        onPress={() => setMonth(lastMonth && target > lastMonth ? lastMonth : target)}
       />
     );
   }
@@ -45,6 +47,7 @@ export function DatePicker({ value, today, last, onChoose, onClose }: Props) {
         renderDay={(day) => (
           <DayCell
             day={day}
+            aria-label={formatWeekdayDate(day) + (day === value ? '. Selected' : '')}
             marked={day === value}
             ringed={day === today}
             disabled={!!last && day > last}

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -22,7 +22,7 @@ import {
 import { IconButton } from '../ui/button';
 import { Column, Line } from '../ui/layout';
 import { Text } from '../ui/text';
-import { makeStyles } from '../ui/theme';
+import { makeStyles, useTheme } from '../ui/theme';
 import { Touchable, type TouchableProps } from '../ui/touchable';
 import { Swipeable } from './liturgy/swipeable';
 
@@ -84,6 +84,25 @@ export function MonthGrid({ month, onChangeMonth, lastMonth, renderDay }: Props)
   );
 }
 
+const LARGEST_SCALE = 1.5;
+
+/** Seven columns cannot reflow, so their text stops growing before its neighbours touch. */
+export function CellText({
+  size = 14,
+  style,
+  ...props
+}: ComponentProps<typeof Text> & { size?: number }) {
+  const scale = Math.min(useTheme().textScale, LARGEST_SCALE);
+  return (
+    <Text
+      variant="control"
+      maxFontSizeMultiplier={LARGEST_SCALE / scale}
+      {...props}
+      style={[{ fontSize: size * scale, lineHeight: (size + 6) * scale }, style]}
+    />
+  );
+}
+
 /** A date in a circle, filled when `marked`. */
 export function DayCell({
   day,
@@ -95,9 +114,7 @@ export function DayCell({
   return (
     <Touchable aria-label={formatWeekdayDate(day)} {...props}>
       <View style={[styles.disc, ringed && styles.ringed, marked && styles.marked]}>
-        <Text variant="control" tone={marked ? 'onAccent' : 'text'}>
-          {dayOfMonth(day)}
-        </Text>
+        <CellText tone={marked ? 'onAccent' : 'text'}>{dayOfMonth(day)}</CellText>
       </View>
     </Touchable>
   );

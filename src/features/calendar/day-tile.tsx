@@ -7,10 +7,10 @@ import { COLOUR_NAMES, type LiturgicalDay } from '../../domain/liturgy/liturgica
 import { isPrecept, observanceOf, OBSERVANCES } from '../../domain/liturgy/observance';
 import { useSetting } from '../../state/hooks';
 import { Icon } from '../../ui/icon';
-import { Text } from '../../ui/text';
 import { makeStyles, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { OBSERVANCE_ICONS } from '../../widgets/liturgy/observance-icons';
+import { CellText } from '../../widgets/month-grid';
 import { COLOUR_LETTERS, RankMark, rankMarkOf, tileOf } from './marks';
 
 interface Props {
@@ -57,14 +57,7 @@ export function DayTile({ day, kept, isToday, chosen, onPress }: Props) {
       >
         <View style={styles.corners}>
           <View style={[styles.date, isToday && styles.today]}>
-            <Text
-              variant="control"
-              tone={isToday ? 'onAccent' : tone}
-              style={styles.numeral}
-              maxFontSizeMultiplier={1.4}
-            >
-              {dayOfMonth(day)}
-            </Text>
+            <CellText tone={isToday ? 'onAccent' : tone}>{dayOfMonth(day)}</CellText>
           </View>
           {isPrecept(observance) && (
             <Icon glyph={OBSERVANCE_ICONS[observance]} tone={tone} size={13} strokeWidth={2} />
@@ -72,13 +65,9 @@ export function DayTile({ day, kept, isToday, chosen, onPress }: Props) {
         </View>
         {kept && (
           <View style={styles.corners}>
-            <Text
-              variant="small"
-              style={[styles.letter, { color: ink }]}
-              maxFontSizeMultiplier={1.4}
-            >
+            <CellText variant="small" size={11} style={{ paddingLeft: 3, color: ink }}>
               {COLOUR_LETTERS[kept.colour]}
-            </Text>
+            </CellText>
             {mark && <RankMark mark={mark} ink={ink} />}
           </View>
         )}
@@ -87,32 +76,26 @@ export function DayTile({ day, kept, isToday, chosen, onPress }: Props) {
   );
 }
 
-const useStyles = makeStyles(({ colours, textScale }) => {
-  // Seven columns cannot reflow. The chosen day is spelt out below them at full size.
-  const scale = Math.min(textScale, 1.6);
-  return {
-    target: { flexGrow: 1, borderRadius: 11, borderWidth: 2, borderColor: 'transparent' },
-    chosen: { borderColor: colours.text },
-    tile: {
-      flexGrow: 1,
-      minHeight: 48,
-      justifyContent: 'space-between',
-      paddingVertical: 2,
-      paddingLeft: 1,
-      paddingRight: 3,
-      borderRadius: 9,
-      borderWidth: 1,
-      borderColor: colours.line,
-    },
-    corners: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'center',
-      justifyContent: 'space-between',
-    },
-    date: { paddingHorizontal: 3, marginRight: -3, borderRadius: 7 },
-    today: { marginLeft: 1, marginRight: 0, backgroundColor: colours.text },
-    numeral: { fontSize: 14 * scale, lineHeight: 20 * scale },
-    letter: { paddingLeft: 3, fontSize: 11 * scale, lineHeight: 16 * scale },
-  };
-});
+const useStyles = makeStyles(({ colours }) => ({
+  target: { flexGrow: 1, borderRadius: 11, borderWidth: 2, borderColor: 'transparent' },
+  chosen: { borderColor: colours.text },
+  tile: {
+    flexGrow: 1,
+    minHeight: 48,
+    justifyContent: 'space-between',
+    paddingVertical: 2,
+    paddingLeft: 1,
+    paddingRight: 3,
+    borderRadius: 9,
+    borderWidth: 1,
+    borderColor: colours.line,
+  },
+  corners: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  date: { paddingHorizontal: 3, marginRight: -3, borderRadius: 7 },
+  today: { marginLeft: 1, marginRight: 0, backgroundColor: colours.text },
+}));

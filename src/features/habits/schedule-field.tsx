@@ -1,13 +1,12 @@
 import { get, useController, type Control } from 'react-hook-form';
 
-import { weekdayName, WEEKDAYS } from '../../domain/day-format';
 import type { HabitDraft } from '../../domain/habits/habit';
 import { describeSchedule, EVERY_DAY, MOST_TIMES } from '../../domain/habits/schedule';
 import { RowCard } from '../../ui/card';
-import { Chip, Segmented } from '../../ui/choices';
+import { Segmented } from '../../ui/choices';
 import { Field } from '../../ui/field';
-import { Line } from '../../ui/layout';
 import { Stepper } from '../../ui/stepper';
+import { WeekdayChips } from './weekday-chips';
 
 const KINDS = [
   { value: 'weekdays', label: 'Set days' },
@@ -29,26 +28,10 @@ export function ScheduleField({ control }: { control: Control<HabitDraft> }) {
         }
       />
       {schedule.kind === 'weekdays' ? (
-        <Line wrap gap={4}>
-          {WEEKDAYS.map((weekday) => (
-            <Chip
-              key={weekday}
-              role="checkbox"
-              label={weekdayName(weekday).slice(0, 3)}
-              aria-label={weekdayName(weekday)}
-              checked={schedule.targetWeekdays.includes(weekday)}
-              onPress={() =>
-                onChange({
-                  ...schedule,
-                  targetWeekdays: WEEKDAYS.filter(
-                    (day) => schedule.targetWeekdays.includes(day) !== (day === weekday),
-                  ),
-                })
-              }
-              style={{ flexGrow: 1, paddingHorizontal: 4 }}
-            />
-          ))}
-        </Line>
+        <WeekdayChips
+          chosen={schedule.targetWeekdays}
+          onChange={(targetWeekdays) => onChange({ ...schedule, targetWeekdays })}
+        />
       ) : (
         <RowCard>
           <Stepper

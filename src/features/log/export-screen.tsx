@@ -9,7 +9,7 @@ import { useNotice, useServices, useToday } from '../../state/hooks';
 import { useServiceEntriesQuery } from '../../state/log';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Choices } from '../../ui/choices';
+import { Segmented } from '../../ui/choices';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -61,7 +61,7 @@ export function ExportScreen() {
       }
     >
       <Column gap={20}>
-        <Choices
+        <Segmented
           label="Period"
           options={periodsUntil(today)}
           value={span.last === today ? span.first : ''}

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../ui/button';
 import { Cup } from '../../ui/drawings/cup';
@@ -14,6 +14,8 @@ export function PrivacyPromise({
   onContinue: () => void;
   onSkip: () => void;
 }) {
+  // On a short phone the Cup gives way to the promises.
+  const cupSize = useWindowDimensions().height < 780 ? 84 : 190;
   return (
     <Screen
       eyebrow="Welcome"
@@ -28,7 +30,7 @@ export function PrivacyPromise({
       }
     >
       <View style={{ alignItems: 'center', paddingVertical: 8 }}>
-        <Cup fill={1} size={190} dark={useTheme().dark} />
+        <Cup fill={1} size={cupSize} dark={useTheme().dark} />
       </View>
       <PrivacyPromises />
     </Screen>

@@ -8,7 +8,7 @@ import type { SwayProps } from '../../ui/drawings/still';
 import { Column, Line } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
-import { DRAWING_WIDTH, GrowthCard } from './growth-card';
+import { GrowthCard } from './growth-card';
 
 const STAGE_NAMES = [
   'Seed',
@@ -43,11 +43,11 @@ export function BonsaiCard({ streak, longestStreak, Sway }: Props) {
       title="Bonsai"
       standing={`${name} · ${streak ? plural(streak, 'day') : 'ready to grow'}`}
       growth={describeGrowth(streak)}
-      drawing={
+      drawing={(width) => (
         <View accessible role="img" aria-label={`Bonsai, ${name.toLowerCase()}`}>
-          <Bonsai stage={stage} width={DRAWING_WIDTH} dark={dark} Sway={Sway} />
+          <Bonsai stage={stage} width={width} dark={dark} Sway={Sway} />
         </View>
-      }
+      )}
     >
       {best > stage && (
         <Line gap={8} style={{ marginTop: 4 }}>

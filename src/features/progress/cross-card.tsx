@@ -12,7 +12,7 @@ import { Line } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
-import { DRAWING_WIDTH, GrowthCard } from './growth-card';
+import { GrowthCard } from './growth-card';
 import { Pager } from './pager';
 
 function madeOf(tier: number) {
@@ -65,7 +65,7 @@ export function CrossCard({ creditedDays }: { creditedDays: number }) {
       title="Cross Journey"
       standing={`Tier ${tier} · ${days} of ${DAYS_PER_CROSS} days`}
       growth={`Each day of prayer lays a piece. Next comes a cross of ${madeOf(tier + 1)}.`}
-      drawing={<CrossPicture tier={tier} pieces={days} width={DRAWING_WIDTH} />}
+      drawing={(width) => <CrossPicture tier={tier} pieces={days} width={width} />}
     >
       {tier > 1 && <FinishedCrosses count={tier - 1} />}
     </GrowthCard>

@@ -24,7 +24,7 @@ export function CupCard({ ticks, targeted }: { ticks: number; targeted: number }
     <GrowthCard
       title="Daily Cup"
       {...describe(ticks, targeted)}
-      drawing={<DailyCup fill={cupFill(ticks, targeted)} size={116} />}
+      drawing={() => <DailyCup fill={cupFill(ticks, targeted)} size={116} />}
     />
   );
 }
