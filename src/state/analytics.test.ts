@@ -4,6 +4,7 @@ import { axisTop } from '../domain/analytics/series';
 import { calendarChoiceFor } from '../domain/liturgy/calendar-choice';
 import { analyticsApi } from './analytics';
 import { habitsApi } from './habits';
+import { progressApi } from './progress';
 
 const { report, seasonPeriod } = analyticsApi.endpoints;
 const { setTick } = habitsApi.endpoints;
@@ -64,6 +65,22 @@ test.each([
     recorded('count(*)', 'sacramentEvent', "type = 'confession'"),
   );
 });
+
+test.each(['2027-01-10', '2027-01-14'])(
+  'on %s Progress charts twelve weeks of prayer',
+  async (today) => {
+    const app = await startTestApp();
+    await writeSampleHistory(app.user, { lastDay: '2027-01-14', days: 100, habits: 1 });
+    const prayed = (first, last) =>
+      app.sqlite
+        .prepare('SELECT sum(minutes) AS n FROM prayerSession WHERE day BETWEEN ? AND ?')
+        .get(first, last).n;
+    const { minutes } = await app.call(progressApi.endpoints.recentPrayer, today);
+    expect(minutes).toHaveLength(12);
+    expect(minutes[0]).toBe(prayed('2026-10-25', '2026-10-31'));
+    expect(minutes[11]).toBe(prayed('2027-01-10', today));
+  },
+);
 
 test('a season runs between the days of its neighbours', async () => {
   const app = await startTestApp();

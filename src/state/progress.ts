@@ -1,3 +1,4 @@
+import { readRecentPrayer } from '../data/analytics/recent-prayer';
 import { listTitles, readGarden } from '../data/progress/garden';
 import { readGrowth } from '../data/progress/growth';
 import type { Plant, PlantTitles } from '../domain/progress/garden';
@@ -10,11 +11,12 @@ export const progressApi = api.injectEndpoints({
       queryFn: fromUser(readGarden),
       providesTags: ['Bible', 'Novenas', 'Plans'],
     }),
+    recentPrayer: build.query({ queryFn: fromUser(readRecentPrayer), providesTags: ['Activity'] }),
     plantTitles: build.query({ queryFn: fromContent(listTitles) }),
   }),
 });
 
-export const { useGrowthQuery, useGardenQuery } = progressApi;
+export const { useGrowthQuery, useGardenQuery, useRecentPrayerQuery } = progressApi;
 
 /** Apart from the garden's own query, so that the plants never wait for the content. */
 export function usePlantTitles(plants: readonly Plant[]): PlantTitles {

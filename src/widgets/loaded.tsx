@@ -15,6 +15,12 @@ export interface Query<Data> {
   refetch: () => unknown;
 }
 
+/** Keeps the last answer up while the next is read, so that nothing blinks or loses the focus. */
+export const keepingLast = <Data,>(query: Query<Data> & { data?: Data }): Query<Data> => ({
+  ...query,
+  currentData: query.error ? undefined : query.data,
+});
+
 /** Most queries answer sooner than this, and a spinner would only flicker. */
 const PATIENCE_MS = 400;
 

@@ -12,7 +12,7 @@ import { useSeasonPeriodQuery } from '../../../state/analytics';
 import { useSetting, useToday } from '../../../state/hooks';
 import { Segmented } from '../../../ui/choices';
 import { Screen } from '../../../ui/screen';
-import { Loaded } from '../../../widgets/loaded';
+import { keepingLast, Loaded } from '../../../widgets/loaded';
 import { Locked } from '../../../widgets/locked';
 import { OutsideCalendar } from '../../../widgets/outside-calendar';
 import { Pager } from '../pager';
@@ -52,9 +52,10 @@ function Analytics() {
     );
   }
 
-  // The last season stays until the next is read, so that the arrows keep their focus.
-  const lastSeason = season.error ? undefined : season.data;
-  const currentData = kind === 'season' ? lastSeason : civilPeriod(kind, day, today);
+  const query =
+    kind === 'season'
+      ? keepingLast(season)
+      : { ...season, currentData: civilPeriod(kind, day, today) };
   return (
     <Screen title="Analytics" parent="/progress">
       <Segmented<PeriodKind>
@@ -63,7 +64,7 @@ function Analytics() {
         value={kind}
         onChange={(chosen) => show({ kind: chosen })}
       />
-      <Loaded query={{ ...season, currentData }}>{draw}</Loaded>
+      <Loaded query={query}>{draw}</Loaded>
     </Screen>
   );
 }

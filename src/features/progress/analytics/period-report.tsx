@@ -1,9 +1,10 @@
 import type { Report } from '../../../data/analytics/report';
 import type { Day, DaySpan } from '../../../domain/day';
+import { formatMonth } from '../../../domain/day-format';
 import { formatHours } from '../../../domain/log/hours';
 import { plural } from '../../../domain/plural';
 import { useReportQuery } from '../../../state/analytics';
-import { Loaded } from '../../../widgets/loaded';
+import { keepingLast, Loaded } from '../../../widgets/loaded';
 import { ChartCard } from './chart-card';
 import { FaithfulnessCard } from './faithfulness-card';
 import { HeatMapCard } from './heat-map-card';
@@ -74,12 +75,8 @@ function Cards({ report, today }: { report: Report; today: Day }) {
       <ChartCard
         title="Sacraments"
         headline={`${masses(report.masses.total)}, ${confessions(report.confessions.total)}`}
-        detail={
-          report.communions
-            ? `In this period, with Communion ${plural(report.communions, 'time')}.`
-            : 'In this period.'
-        }
-        axis="Over twelve months, by month"
+        detail={report.communions ? plural(report.communions, 'Communion') : undefined}
+        axis={`By month, in the year to ${formatMonth(report.year.last)}`}
         empty="Log a Mass in the Service & Mass Log, and a confession in Mercy Moment."
         shape="bars"
         buckets={report.months}
@@ -109,10 +106,8 @@ function Cards({ report, today }: { report: Report; today: Day }) {
 }
 
 export function PeriodReport(period: DaySpan & { today: Day }) {
-  const query = useReportQuery(period);
-  // The cards stay in place while another period is read, instead of blinking.
   return (
-    <Loaded query={{ ...query, currentData: query.error ? undefined : query.data }}>
+    <Loaded query={keepingLast(useReportQuery(period))}>
       {(report) => <Cards report={report} today={period.today} />}
     </Loaded>
   );
