@@ -1,5 +1,5 @@
 import { expect, onboard, openApp, test } from './support/app';
-import { press } from './support/controls';
+import { press, radio } from './support/controls';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);
@@ -22,6 +22,14 @@ test('a taken name is refused beside its field, and repeated saves make one habi
     for (let tap = 0; tap < 10; tap++) save.click();
   });
   await expect(page.getByRole('button', { name: 'Holy hour Twice a week' })).toHaveCount(1);
+});
+
+test('the readings become a habit of Scripture that they tick', async ({ page }) => {
+  await page.goto('/readings');
+  await press(page, 'Make this a habit');
+  await expect(radio(page, 'Scripture')).toBeChecked();
+  await press(page, 'Save');
+  await expect(page.getByText('This ticks “Daily readings” for today.')).toBeVisible();
 });
 
 test('typed changes are not lost without a question', async ({ page }) => {

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import type { Day } from '../day';
 import { WEEKDAYS } from '../day-format';
-import { isPractice, type Practice } from './practice';
+import { isPractice, splitPractice, type Practice, type PracticeKind } from './practice';
 import { MOST_TIMES, type SchedulePeriod } from './schedule';
 
 export const HABIT_CATEGORIES = [
@@ -15,6 +15,19 @@ export const HABIT_CATEGORIES = [
 ] as const;
 
 export type HabitCategory = (typeof HABIT_CATEGORIES)[number];
+
+const USUAL_CATEGORIES: Record<PracticeKind, HabitCategory> = {
+  prayer: 'prayer',
+  rosary: 'devotion',
+  chaplet: 'devotion',
+  scripture: 'scripture',
+  mass: 'sacrament',
+  confession: 'sacrament',
+  service: 'service',
+};
+
+export const usualCategoryOf = (link: Practice | null) =>
+  USUAL_CATEGORIES[splitPractice(link ?? 'prayer').kind];
 
 const LONGEST_NAME = 40;
 
