@@ -5,9 +5,7 @@ import { newId } from '../../domain/id';
 import { readVerseRef } from '../../domain/journal/verse-ref';
 import { useToday } from '../../state/hooks';
 import { useJournalEntryQuery } from '../../state/journal';
-import { NotFound } from '../../ui/not-found';
-import { ScreenFrame } from '../../ui/screen';
-import { Loaded } from '../../widgets/loaded';
+import { FoundOnce } from '../../widgets/found-once';
 import { Locked } from '../../widgets/locked';
 import { OpenEntry } from './open-entry';
 
@@ -33,17 +31,10 @@ function NewEntry({ id, citation }: { id: string; citation: string }) {
 }
 
 function StoredEntry({ id }: { id: string }) {
-  const query = useJournalEntryQuery(id);
-  // Read once: from then on the editor holds the newer copy.
-  const [entry, setEntry] = useState<typeof query.currentData>();
-  if (!entry && query.currentData && !query.isFetching) setEntry(query.currentData);
-
-  if (entry) return <OpenEntry id={id} day={entry.day} initial={entry} isNew={false} isStored />;
-  if (query.currentData === null) return <NotFound what="entry" parent="/journal" />;
   return (
-    <ScreenFrame parent="/journal">
-      <Loaded query={query}>{() => null}</Loaded>
-    </ScreenFrame>
+    <FoundOnce query={useJournalEntryQuery(id)} what="entry" parent="/journal">
+      {(entry) => <OpenEntry id={id} day={entry.day} initial={entry} isNew={false} isStored />}
+    </FoundOnce>
   );
 }
 

@@ -5,9 +5,7 @@ import { newId } from '../../domain/id';
 import { LOG_TYPES, usualHours, type LogType } from '../../domain/log/log-entry';
 import { useToday } from '../../state/hooks';
 import { useLogEntryQuery } from '../../state/log';
-import { NotFound } from '../../ui/not-found';
-import { ScreenFrame } from '../../ui/screen';
-import { Loaded } from '../../widgets/loaded';
+import { FoundOnce } from '../../widgets/found-once';
 import { LogForm } from './log-form';
 
 function NewEntry({ type }: { type: LogType }) {
@@ -23,20 +21,12 @@ function NewEntry({ type }: { type: LogType }) {
 }
 
 function StoredEntry({ id }: { id: string }) {
-  const query = useLogEntryQuery(id);
-  // Held, so that a deleted entry stays drawn while its screen slides away.
-  const [entry, setEntry] = useState(query.currentData);
-  if (!entry && query.currentData) setEntry(query.currentData);
-
-  if (entry) {
-    const { type, day, hours, note, communion } = entry;
-    return <LogForm id={id} initial={{ type, day, hours: String(hours), note, communion }} />;
-  }
-  if (query.currentData === null) return <NotFound what="entry" parent="/log" />;
   return (
-    <ScreenFrame parent="/log">
-      <Loaded query={query}>{() => null}</Loaded>
-    </ScreenFrame>
+    <FoundOnce query={useLogEntryQuery(id)} what="entry" parent="/log">
+      {({ type, day, hours, note, communion }) => (
+        <LogForm id={id} initial={{ type, day, hours: String(hours), note, communion }} />
+      )}
+    </FoundOnce>
   );
 }
 
