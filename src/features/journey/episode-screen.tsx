@@ -17,6 +17,7 @@ import { Text } from '../../ui/text';
 import { Found } from '../../widgets/found';
 import { Passage } from '../../widgets/passage/passage';
 import { ReadingSizeButton } from '../../widgets/reading-size';
+import { RecordButton } from '../../widgets/record-button';
 
 function FinishButton({ id, done }: { id: string; done: boolean }) {
   const [finishEpisode, { isLoading, isSuccess }] = useFinishEpisodeMutation();
@@ -31,7 +32,7 @@ function FinishButton({ id, done }: { id: string; done: boolean }) {
   return done && !leaving ? (
     <Button kind="tinted" label="Unmark this episode" onPress={() => unmark(id)} />
   ) : (
-    <Button icon={Check} label="Finish this episode" disabled={leaving} onPress={finish} />
+    <RecordButton icon={Check} label="Finish this episode" disabled={leaving} onPress={finish} />
   );
 }
 

@@ -13,11 +13,11 @@ import {
 import type { PrayerTime } from '../../domain/prayer/stopwatch';
 import { useToday } from '../../state/hooks';
 import { useMarkNovenaDayMutation, useStartNovenaMutation } from '../../state/novenas';
-import { Button } from '../../ui/button';
 import { RowCard } from '../../ui/card';
 import { Column } from '../../ui/layout';
 import { Row, type RowProps } from '../../ui/row';
 import { Text } from '../../ui/text';
+import { RecordButton } from '../../widgets/record-button';
 import { usePrayerTime } from '../../widgets/use-prayer-time';
 import { StartButton } from './start-button';
 
@@ -52,7 +52,7 @@ function MarkButton({ devotionId, dayNumber, run, earlier, onMark }: MarkProps) 
           Marking this day starts the novena.
         </Text>
       )}
-      <Button icon={Check} label={`Mark day ${dayNumber} as prayed`} onPress={mark} />
+      <RecordButton icon={Check} label={`Mark day ${dayNumber} as prayed`} onPress={mark} />
     </>
   );
 }

@@ -15,6 +15,7 @@ import { Text } from '../../ui/text';
 import { LockedUnless } from '../../widgets/locked-unless';
 import { Passage } from '../../widgets/passage/passage';
 import { ReadingSizeButton } from '../../widgets/reading-size';
+import { RecordButton } from '../../widgets/record-button';
 import { WithPlan } from './with-plan';
 
 interface Props {
@@ -40,7 +41,12 @@ function FinishButton({ plan, day, done }: Props) {
   return done && !leaving ? (
     <Button kind="tinted" label={`Unmark day ${day.number}`} onPress={() => unmarkDay(address)} />
   ) : (
-    <Button icon={Check} label={`Finish day ${day.number}`} disabled={leaving} onPress={finish} />
+    <RecordButton
+      icon={Check}
+      label={`Finish day ${day.number}`}
+      disabled={leaving}
+      onPress={finish}
+    />
   );
 }
 

@@ -1,10 +1,10 @@
 import { paragraphsIn, type Prayer } from '../../domain/prayer/prayer';
 import { useSetting } from '../../state/hooks';
-import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { PrayerLanguage } from '../../widgets/prayer-language';
 import { Paragraphs } from '../../widgets/prayer-text';
+import { RecordButton } from '../../widgets/record-button';
 import { usePrayerTime } from '../../widgets/use-prayer-time';
 import { useStayAwake } from '../../widgets/use-stay-awake';
 import { Colophon } from './colophon';
@@ -23,7 +23,7 @@ export function PrayerPage({ prayer }: { prayer: Prayer }) {
       title={prayer.title}
       subtitle={prayer.summary}
       actions={<FavouriteButton prayerId={prayer.id} />}
-      footer={<Button label="I have prayed this" onPress={finish} />}
+      footer={<RecordButton label="I have prayed this" onPress={finish} />}
     >
       {prayer.wording.latin && <PrayerLanguage />}
       <Column style={{ marginTop: 8 }}>

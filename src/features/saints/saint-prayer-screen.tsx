@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 import { titledName, type Saint } from '../../domain/library/saint';
 import { useLogPrayerMutation } from '../../state/prayer-sessions';
 import { useSaintQuery } from '../../state/saints';
-import { Button } from '../../ui/button';
 import { Divider, RowCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Line } from '../../ui/layout';
@@ -15,6 +14,7 @@ import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { Found } from '../../widgets/found';
+import { RecordButton } from '../../widgets/record-button';
 import { usePrayerTime } from '../../widgets/use-prayer-time';
 
 function PrayedButton({ saintId }: { saintId: string }) {
@@ -31,7 +31,7 @@ function PrayedButton({ saintId }: { saintId: string }) {
     );
   }
   return (
-    <Button
+    <RecordButton
       label="I have prayed this"
       onPress={() => logPrayer({ ...readTime(), kind: 'other', refId: `saint:${saintId}` })}
     />
