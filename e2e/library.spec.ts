@@ -59,6 +59,7 @@ test('a quiz outlasts the reader and a reload, and saves one score', async ({ pa
   for (let number = 1; number <= 10; number++) {
     await expect(page.getByText(`Question ${number} of 10`)).toBeVisible();
     await answers(page).getByRole('button').first().click();
+    await expect(button(page, /^(Next question|See your score)$/)).toBeFocused();
     if (number === 2) {
       await press(page, 'Open in the Bible');
       await expect(page).toHaveURL(/\/bible\/.+verse=/);
@@ -90,4 +91,24 @@ test('an address that names nothing says so', async ({ page }) => {
     await page.goto(`/${path}/nothing-at-all`);
     await expect(heading(page, `No such ${what}`)).toBeVisible();
   }
+});
+
+test('the Tab key walks a long list in order, both ways', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openLibrary(page, /^Saints Lives/);
+  await page.getByRole('radio', { name: 'By feast day' }).click();
+  await expect(heading(page, 'January')).toBeVisible();
+  async function walk(key: string, steps: number) {
+    const feasts = [];
+    while (feasts.length < steps) {
+      await page.keyboard.press(key);
+      await expect(page.locator(':focus')).toBeInViewport();
+      feasts.push((await page.locator(':focus').innerText()).split('\n').at(-1));
+    }
+    return feasts;
+  }
+  const down = await walk('Tab', 30);
+  const days = [...new Set(down)];
+  expect(days).toEqual(days.map((_, index) => `Jan ${index + 1}`));
+  expect(await walk('Shift+Tab', 29)).toEqual(down.reverse().slice(1));
 });

@@ -1,10 +1,10 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Column } from './layout';
+import { LongList } from './long-list';
 import { ScreenFrame, ScreenTitle, useScreenStyles, type Screen } from './screen';
-import { PAGE_MARGIN } from './theme';
 
 type Props<Item> = Omit<ComponentProps<typeof Screen>, 'children'> & {
   /** Scrolls with the title, above the items. */
@@ -25,10 +25,7 @@ export function ListScreen<Item>({
   return (
     <ScreenFrame {...frame}>
       <View style={styles.listColumn}>
-        <FlashList
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: PAGE_MARGIN, paddingBottom: 32 }}
+        <LongList
           ListHeaderComponent={
             <Column style={{ paddingTop: 2, paddingBottom: 8 }}>
               <ScreenTitle title={title} eyebrow={eyebrow} subtitle={subtitle} />

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,9 +6,9 @@ import { plural } from '../../domain/plural';
 import type { GroupResults, Hit, SearchRequest, SearchResults } from '../../domain/search/results';
 import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
+import { LongList } from '../../ui/long-list';
 import { useScreenStyles } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { PAGE_MARGIN } from '../../ui/theme';
 import { Filters } from './filters';
 import { GROUP_TITLES, GROUP_UNITS } from './group-titles';
 import { HitRow } from './hit-row';
@@ -74,7 +74,7 @@ export const Results = memo(function Results({ first, pages, onChange, onEndReac
 
   return (
     <View style={useScreenStyles().listColumn}>
-      <FlashList
+      <LongList
         ref={list}
         data={pages.flatMap(itemsOf)}
         renderItem={renderItem}
@@ -82,9 +82,6 @@ export const Results = memo(function Results({ first, pages, onChange, onEndReac
         getItemType={({ type }) => type}
         onEndReached={onEndReached}
         onEndReachedThreshold={1}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Column style={styles.header}>
             {jump && <JumpCard jump={jump} />}
@@ -100,7 +97,6 @@ export const Results = memo(function Results({ first, pages, onChange, onEndReac
 });
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: PAGE_MARGIN, paddingBottom: 32 },
   header: { paddingVertical: 6 },
   heading: { paddingTop: 14, paddingBottom: 8 },
   more: { alignSelf: 'flex-start', marginBottom: 14 },

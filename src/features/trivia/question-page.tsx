@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useRef, type ComponentRef } from 'react';
-import { AccessibilityInfo, ScrollView } from 'react-native';
+import { useEffect, useRef, type ComponentRef } from 'react';
+import { AccessibilityInfo, ScrollView, type HostInstance } from 'react-native';
 
 import {
   LEVEL_NAMES,
@@ -44,6 +44,12 @@ export function QuestionPage({ quiz, questions, question }: Props) {
   const answered = chosen !== undefined;
   const isLast = step === QUIZ_LENGTH - 1;
 
+  // The option that had the keyboard's focus is a button no longer.
+  const nextButton = useRef<HostInstance>(null);
+  useEffect(() => {
+    if (answered) nextButton.current?.focus();
+  }, [answered]);
+
   function choose(option: number) {
     router.setParams(quizParams({ ...quiz, answers: [...answers, option] }));
     AccessibilityInfo.announceForAccessibility(verdict(question, option));
@@ -78,6 +84,7 @@ export function QuestionPage({ quiz, questions, question }: Props) {
             {answered && verdict(question, chosen)}
           </Text>
           <Button
+            ref={nextButton}
             label={isLast ? 'See your score' : 'Next question'}
             disabled={!answered}
             onPress={goOn}

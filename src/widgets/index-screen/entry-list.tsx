@@ -1,11 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import type { IndexEntry } from '../../domain/library/sections';
 import { Divider } from '../../ui/card';
+import { LongList } from '../../ui/long-list';
 import { Text } from '../../ui/text';
-import { PAGE_MARGIN } from '../../ui/theme';
 import { EntryRow, type Shelf } from './entry-row';
 
 /** A string is a heading. */
@@ -46,7 +46,7 @@ export function EntryList({ shelf, lines, header, start }: Props) {
     [shelf],
   );
   return (
-    <FlashList
+    <LongList
       ref={list}
       initialScrollIndex={start || undefined}
       data={lines}
@@ -54,16 +54,13 @@ export function EntryList({ shelf, lines, header, start }: Props) {
       keyExtractor={keyOf}
       getItemType={typeOf}
       ListHeaderComponent={header}
-      keyboardShouldPersistTaps="handled"
       // A browser would take the list's own return to the top for a drag, in the middle of a word.
       keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       maintainVisibleContentPosition={{ disabled: !start }}
-      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: PAGE_MARGIN, paddingBottom: 32 },
   heading: { paddingTop: 16, paddingBottom: 4 },
 });
