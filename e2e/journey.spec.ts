@@ -35,6 +35,22 @@ test('the path keeps its place while an episode is read', async ({ page }) => {
   await expect(button(page, /Pentecost, read/)).toBeInViewport();
 });
 
+test('a repeated tap opens an episode without finishing it', async ({ page }) => {
+  await page.goto('/journey');
+  // Within the page, so that the second tap comes at once however busy the machine is.
+  await button(page, 'Begin: Creation').evaluate(async (begin: HTMLElement) => {
+    const { x, y, width, height } = begin.getBoundingClientRect();
+    begin.click();
+    while (!document.body.textContent.includes('Finish this episode')) {
+      await new Promise(requestAnimationFrame);
+    }
+    (document.elementFromPoint(x + width / 2, y + height / 2) as HTMLElement).click();
+  });
+  await button(page, 'Finish this episode').click({ trial: true });
+  await button(page, 'Back').click();
+  await expect(button(page, 'Episode 1: Creation, next')).toBeVisible();
+});
+
 test('a mistyped address is answered', async ({ page }) => {
   await page.goto('/journey/nowhere');
   await expect(page.getByText('No such episode')).toBeVisible();

@@ -54,7 +54,18 @@ test('after a lapse a plan opens the Paywall, and what was saved stays visible',
   await start(page, 'mark');
   await readDays(page, 1);
 
-  await openApp(page, { at: '2028-02-01T09:00:00-05:00', path: '/plans' });
+  await openApp(page, { at: '2028-02-01T09:00:00-05:00', path: '/plans/mark/1' });
+  await expect(button(page, 'Unmark day 1')).toBeVisible();
+  for (const path of [
+    '/plans/mark/2',
+    '/plans/luke',
+    '/novenas/saint-peregrine/1',
+    '/rosary/joyful',
+  ]) {
+    await page.goto(path);
+    await expect(page).toHaveURL(/\/paywall/);
+  }
+  await page.goto('/plans');
   await press(page, /^The Gospel of Luke/);
   await expect(page).toHaveURL(/\/paywall/);
   await press(page, 'Back');

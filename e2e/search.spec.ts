@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
-import { expect, openApp, skipOnboarding, skipWithoutTexts, test } from './support/app';
+import { expect, openApp, skipOnboarding, skipWithoutTexts, subscribe, test } from './support/app';
+import { button, heading, press } from './support/controls';
 
 test.beforeEach(async ({ page }) => {
   skipWithoutTexts();
@@ -35,6 +36,29 @@ test('a typed citation opens its passage', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'John 3:16' })).toBeVisible();
 });
 
+test('every kind of result opens what it names', async ({ page }) => {
+  await subscribe(page);
+  await page.goto('/search');
+  for (const [typed, result, title] of [
+    ['Padre Pio', /^Saint Pius of Pietrelcina/, 'Pius of Pietrelcina'],
+    ['chasuble', /^Chasuble/, 'Chasuble'],
+    ['cancer', /^Novena to Saint Peregrine/, 'Novena to Saint Peregrine'],
+    ['divine mercy chaplet', /^Divine Mercy Chaplet Chaplet For/, 'Divine Mercy Chaplet'],
+    ['memorare', /^The Memorare Prayer/, 'The Memorare'],
+    ['"the Lord ruleth me"', /^Psalm 23:1 /, 'Psalm 23'],
+    ['apocalypse', /^Open the book/, 'Revelation'],
+    ['prodigal son', /^Open the passage/, 'Luke 15:11-32'],
+    ['rosary', /^Open the guide/, 'The Rosary'],
+    ['confession', /^Open the guide Mercy/, 'Mercy Moment'],
+    ['order of mass', /^Open the guide Mass/, 'Mass Guide'],
+  ] as const) {
+    await page.getByRole('searchbox').fill(typed);
+    await button(page, result).first().click();
+    await expect(heading(page, title)).toBeVisible();
+    await press(page, 'Back');
+  }
+});
+
 test('a note unfolds where it stands', async ({ page }) => {
   await page.getByRole('searchbox').fill('"miserable seaport"');
   const note = page.getByRole('button', { name: /^Haydock on Jonah 1:3/ });
@@ -45,6 +69,8 @@ test('a note unfolds where it stands', async ({ page }) => {
     .withTags(['wcag2a', 'wcag2aa', 'wcag22aa'])
     .analyze();
   expect(violations).toEqual([]);
+  await press(page, 'Open in the Bible');
+  await expect(button(page, /^Verse 3\. And Jonas rose up/)).toBeInViewport();
 });
 
 test('scrolling brings later pages', async ({ page }) => {
