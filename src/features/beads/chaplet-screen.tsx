@@ -63,8 +63,10 @@ export function ChapletScreen() {
             {(found) =>
               found && (
                 <Outline devotion={found}>
-                  <Text>{chaplet.about}</Text>
-                  <Text variant="rubric">{provenance(chaplet)}</Text>
+                  <Text variant="subtitle" tone="text">
+                    {chaplet.about}
+                  </Text>
+                  <Text variant="small">{provenance(chaplet)}</Text>
                 </Outline>
               )
             }

@@ -8,9 +8,9 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { Grid } from '../../widgets/grid';
 import { Loaded } from '../../widgets/loaded';
 import { bookRoute } from './book-route';
-import { Grid } from './grid';
 import { Tile } from './tile';
 
 function BookTile({ book, counts }: { book: Book; counts: ChaptersByBook }) {

@@ -12,9 +12,9 @@ import { NotFound } from '../../ui/not-found';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { Grid } from '../../widgets/grid';
 import { Loaded } from '../../widgets/loaded';
 import { chapterRoute } from '../../widgets/reader-route';
-import { Grid } from './grid';
 import { Introduction } from './introduction';
 import { Tile } from './tile';
 

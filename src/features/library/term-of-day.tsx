@@ -14,9 +14,7 @@ export function TermOfDay({ day }: { day: Day }) {
           <Card onPress={() => router.navigate(`/dictionary/${entry.id}`)}>
             <Text variant="eyebrow">Word of the day</Text>
             <Text variant="heading">{entry.term}</Text>
-            <Text variant="subtitle" numberOfLines={4}>
-              {entry.definition}
-            </Text>
+            <Text variant="subtitle">{entry.definition}</Text>
           </Card>
         )
       }

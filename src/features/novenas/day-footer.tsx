@@ -16,7 +16,6 @@ import { useMarkNovenaDayMutation, useStartNovenaMutation } from '../../state/no
 import { RowCard } from '../../ui/card';
 import { Column } from '../../ui/layout';
 import { Row, type RowProps } from '../../ui/row';
-import { Text } from '../../ui/text';
 import { RecordButton } from '../../widgets/record-button';
 import { usePrayerTime } from '../../widgets/use-prayer-time';
 import { StartButton } from './start-button';
@@ -45,16 +44,7 @@ function MarkButton({ devotionId, dayNumber, run, earlier, onMark }: MarkProps) 
     if (runId) await markDay({ ...time, runId, dayNumber });
   }
 
-  return (
-    <>
-      {!run && (
-        <Text variant="caption" centred>
-          Marking this day starts the novena.
-        </Text>
-      )}
-      <RecordButton icon={Check} label={`Mark day ${dayNumber} as prayed`} onPress={mark} />
-    </>
-  );
+  return <RecordButton icon={Check} label={`Mark day ${dayNumber} as prayed`} onPress={mark} />;
 }
 
 /** Nothing here can be pressed, so a second tap on the button that it replaces does no harm. */

@@ -38,6 +38,9 @@ function DayPage({ novena, run, day }: Omit<NovenaAndRuns, 'runs'> & { day: Nove
       }
       footer={<DayFooter devotionId={novena.id} dayNumber={day.number} run={run} />}
     >
+      {!run && day.number === 1 && (
+        <Text variant="caption">Marking this day starts the novena.</Text>
+      )}
       <Text variant="rubric">Make the Sign of the Cross, and call your intention to mind.</Text>
       {run?.intention ? (
         <Card>

@@ -70,17 +70,9 @@ function DayPage({ started, ...props }: Props & { started: boolean }) {
           <ReadingSizeButton />
         </>
       }
-      footer={
-        <>
-          {!started && (
-            <Text variant="caption" centred>
-              Finishing a day starts the plan.
-            </Text>
-          )}
-          <FinishButton {...props} />
-        </>
-      }
+      footer={<FinishButton {...props} />}
     >
+      {!started && <Text variant="caption">Finishing a day starts the plan.</Text>}
       {day.citations.map((citation) => (
         <Section key={citation} title={citation}>
           <Passage citation={citation} />

@@ -9,6 +9,7 @@ import { RowCard } from '../../ui/card';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { FavouritePrayers } from '../../widgets/prayer-rows';
+import { SearchButton } from '../../widgets/search-button';
 import { UnfinishedPrayers } from '../../widgets/unfinished-prayers';
 import { DailyPrayers } from './daily-prayers';
 import { RosaryCard } from './rosary-card';
@@ -33,7 +34,7 @@ const WAYS = [
 
 export function PrayScreen() {
   return (
-    <Screen title="Pray">
+    <Screen title="Pray" actions={<SearchButton />}>
       <UnfinishedPrayers />
       <RosaryCard />
       <DailyPrayers />

@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { splitAtHeadings, type Prayer } from '../../domain/prayer/prayer';
-import { Button } from '../../ui/button';
-import { Column, Line } from '../../ui/layout';
-import { ProgressBar } from '../../ui/progress-bar';
+import { Column } from '../../ui/layout';
 import { ScreenFrame, ScreenTitle, useScreenStyles } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { Pager } from '../../widgets/pager';
 import { Paragraphs } from '../../widgets/prayer-text';
 import { usePrayerTime } from '../../widgets/use-prayer-time';
 import { useStayAwake } from '../../widgets/use-stay-awake';
@@ -34,25 +33,13 @@ export function GuidedPrayer({ prayer }: { prayer: Prayer }) {
   }
 
   const footer = (
-    <>
-      <ProgressBar
-        label={`Page ${index + 1} of ${pages.length}`}
-        fraction={(index + 1) / pages.length}
-      />
-      <Line gap={8} wrap style={{ marginTop: 4 }}>
-        <Button
-          kind="plain"
-          label="Previous"
-          disabled={index === 0}
-          onPress={() => turnTo(index - 1)}
-        />
-        <Button
-          label={isLast ? 'Finish' : 'Next'}
-          onPress={isLast ? finish : () => turnTo(index + 1)}
-          style={{ flexGrow: 1 }}
-        />
-      </Line>
-    </>
+    <Pager
+      index={index}
+      count={pages.length}
+      lastLabel="Finish"
+      onPrevious={index > 0 ? () => turnTo(index - 1) : undefined}
+      onNext={isLast ? finish : () => turnTo(index + 1)}
+    />
   );
 
   return (

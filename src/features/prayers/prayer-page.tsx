@@ -4,6 +4,7 @@ import { Column } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { PrayerLanguage } from '../../widgets/prayer-language';
 import { Paragraphs } from '../../widgets/prayer-text';
+import { ReadingSizeButton } from '../../widgets/reading-size';
 import { RecordButton } from '../../widgets/record-button';
 import { usePrayerTime } from '../../widgets/use-prayer-time';
 import { useStayAwake } from '../../widgets/use-stay-awake';
@@ -22,7 +23,12 @@ export function PrayerPage({ prayer }: { prayer: Prayer }) {
       parent="/prayers"
       title={prayer.title}
       subtitle={prayer.summary}
-      actions={<FavouriteButton prayerId={prayer.id} />}
+      actions={
+        <>
+          <FavouriteButton prayerId={prayer.id} />
+          <ReadingSizeButton />
+        </>
+      }
       footer={<RecordButton label="I have prayed this" onPress={finish} />}
     >
       {prayer.wording.latin && <PrayerLanguage />}

@@ -9,6 +9,7 @@ import { Column, Line } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { Found } from '../../widgets/found';
+import { ReadingSizeButton } from '../../widgets/reading-size';
 
 function Fact({ name, value }: { name: string; value: string | null }) {
   if (!value) return null;
@@ -27,6 +28,7 @@ function Life({ saint }: { saint: Saint }) {
       eyebrow={saint.title ?? undefined}
       title={saint.name}
       subtitle={saint.years ? `${saint.role} · ${saint.years}` : saint.role}
+      actions={<ReadingSizeButton />}
       footer={<Button label="Pray" onPress={() => router.navigate(`/saints/${saint.id}/pray`)} />}
     >
       <Card style={styles.facts}>

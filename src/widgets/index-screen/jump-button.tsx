@@ -17,7 +17,8 @@ interface Props {
 export function JumpButton({ by, headings, onJump }: Props) {
   const styles = useStyles();
   const [open, setOpen] = useState(false);
-  const label = by === 'letter' ? 'A–Z index' : 'Months';
+  // Short, to leave the title its room in large text.
+  const names = by === 'letter' ? { label: 'A–Z', 'aria-label': 'A–Z index' } : { label: 'Months' };
 
   function jump(heading: string) {
     setOpen(false);
@@ -26,7 +27,7 @@ export function JumpButton({ by, headings, onJump }: Props) {
 
   return (
     <>
-      <Button kind="plain" label={label} onPress={() => setOpen(true)} style={styles.button} />
+      <Button kind="plain" {...names} onPress={() => setOpen(true)} style={styles.button} />
       {open && (
         <Dialog title={`Go to a ${by}`} onClose={() => setOpen(false)}>
           <Line wrap gap={0}>

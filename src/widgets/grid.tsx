@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { COLUMN_WIDTH, PAGE_MARGIN, useTheme } from '../../ui/theme';
+import { COLUMN_WIDTH, PAGE_MARGIN, useTheme } from '../ui/theme';
 
 interface Props {
   /** The least width of a cell at the usual size of text. Larger text makes fewer columns. */
