@@ -41,6 +41,8 @@ test('a coming feast is shown in its month, and Today comes back', async ({ page
   await button(page, /^The Presentation of the Lord/).click();
   await expect(exactText(page, 'February 2027')).toBeInViewport();
   await expect(heading(page, 'The Presentation of the Lord')).toBeInViewport();
+  await page.keyboard.press('Tab');
+  await expect(button(page, /^Readings Malachi/)).toBeFocused();
   await button(page, 'Today').click();
   await expect(button(page, /January 14\..*Today\. Selected$/)).toBeVisible();
 });

@@ -7,6 +7,7 @@ import { isDay, monthOf, type Day, type Month } from '../../domain/day';
 import { useDaysAround } from '../../state/calendar';
 import { useToday } from '../../state/hooks';
 import { Button, IconButton } from '../../ui/button';
+import { moveFocus } from '../../ui/move-focus';
 import { ScreenFrame, ScreenTitle, useScreenStyles } from '../../ui/screen';
 import { PAGE_MARGIN, TOUCH_TARGET } from '../../ui/theme';
 import { DatePicker } from '../../widgets/date-picker';
@@ -36,6 +37,7 @@ export function CalendarScreen() {
   const [chosen, choose] = useState(isDay(date) ? date : null);
   const [picking, setPicking] = useState(false);
   const page = useRef<ComponentRef<typeof ScrollView>>(null);
+  const details = useRef<ComponentRef<typeof View>>(null);
 
   const day = chosen ?? today;
   const days = useDaysAround(monthOf(day));
@@ -47,6 +49,11 @@ export function CalendarScreen() {
   function jumpTo(target: Day | null) {
     choose(target);
     page.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  function showFeast(feast: Day) {
+    jumpTo(feast);
+    if (details.current) moveFocus(details.current);
   }
 
   return (
@@ -86,15 +93,17 @@ export function CalendarScreen() {
             )}
           />
         </View>
-        {kept ? (
-          <InColour colour={kept.colour}>
-            <DayCard kept={kept} />
-            <SaintsOfDay day={day} />
-          </InColour>
-        ) : (
-          <Loaded query={days}>{() => <OutsideCalendar />}</Loaded>
-        )}
-        <ComingFeasts today={today} onChoose={jumpTo} />
+        <View ref={details} collapsable={false} tabIndex={-1} style={styles.spaced}>
+          {kept ? (
+            <InColour colour={kept.colour}>
+              <DayCard kept={kept} />
+              <SaintsOfDay day={day} />
+            </InColour>
+          ) : (
+            <Loaded query={days}>{() => <OutsideCalendar />}</Loaded>
+          )}
+        </View>
+        <ComingFeasts today={today} onChoose={showFeast} />
         <CalendarChoiceSummary />
       </ScrollView>
       {picking && (
