@@ -1,4 +1,4 @@
-import { expect, onboard, openApp, test } from './support/app';
+import { expect, expectSqliteWarning, onboard, openApp, test } from './support/app';
 import { button } from './support/controls';
 import { chooseFile, download, VERSION_1 } from './support/files';
 import { openUser } from './support/sql-site';
@@ -62,7 +62,10 @@ test('a damaged file can be saved, and is kept unchanged beside an imported back
   expect(await page.evaluate(() => window.sqlHost.userFile.listSetAside())).toEqual([]);
 });
 
-test('damage deep in the file is explained when it is met, and has a way out', async ({ page }) => {
+test('damage deep in the file is explained when it is met, and has a way out', async ({
+  page,
+  browserErrors,
+}) => {
   const { query } = await openUser(page);
   const [{ rootpage }] = await query("SELECT rootpage FROM sqlite_schema WHERE name = 'habit'");
   await scribble(page, (rootpage - 1) * PAGE_BYTES);
@@ -70,6 +73,7 @@ test('damage deep in the file is explained when it is met, and has a way out', a
   await button(page, 'Set it aside and start').click();
   await onboard(page, ['Rosary']);
   await expect(rosary(page)).toBeVisible();
+  expectSqliteWarning(browserErrors, 'SQLITE_CORRUPT');
 });
 
 test('a database from a newer app is explained and left as it is', async ({ page }) => {
@@ -84,7 +88,7 @@ test('a database from a newer app is explained and left as it is', async ({ page
   await expect(rosary(page)).toBeVisible();
 });
 
-test('a failed write is shown, and loses no typed text', async ({ page }) => {
+test('a failed write is shown, and loses no typed text', async ({ page, browserErrors }) => {
   await page.goto('/habits/new');
   await page.getByRole('textbox', { name: 'Name' }).fill('Angelus');
   const { query } = await openUser(page);
@@ -98,9 +102,13 @@ test('a failed write is shown, and loses no typed text', async ({ page }) => {
   await button(page, 'Save').click();
   await expect(page).not.toHaveURL('/habits/new');
   expect(await query('SELECT name FROM habit')).toEqual([{ name: 'Rosary' }, { name: 'Angelus' }]);
+  expectSqliteWarning(browserErrors, 'SQLITE_CONSTRAINT');
 });
 
-test('an import that fills the disk is shown and changes nothing', async ({ page }) => {
+test('an import that fills the disk is shown and changes nothing', async ({
+  page,
+  browserErrors,
+}) => {
   await button(page, 'Settings').click();
   await (await openUser(page)).query('PRAGMA max_page_count = 1');
   await chooseFile(
@@ -115,6 +123,7 @@ test('an import that fills the disk is shown and changes nothing', async ({ page
   await page.goto('/');
   await expect(rosary(page)).toBeVisible();
   await expect(page.getByRole('checkbox')).toHaveCount(1);
+  expectSqliteWarning(browserErrors, 'SQLITE_FULL');
 });
 
 test('a second tab is told why it must wait, and opens when the first closes', async ({

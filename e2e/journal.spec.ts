@@ -1,5 +1,6 @@
 import {
   expect,
+  expectSqliteWarning,
   moveClock,
   openApp,
   skipOnboarding,
@@ -186,7 +187,10 @@ test('a pasted page keeps its words, and nothing in it is fetched', async ({ pag
   expect(requests.filter((url) => url.includes('pasted'))).toEqual([]);
 });
 
-test('a failed write is shown, keeps the text and is tried again', async ({ page }) => {
+test('a failed write is shown, keeps the text and is tried again', async ({
+  page,
+  browserErrors,
+}) => {
   await write(page, '');
   await query(page, 'PRAGMA query_only = ON');
   await page.keyboard.type('Do not lose this');
@@ -198,6 +202,7 @@ test('a failed write is shown, keeps the text and is tried again', async ({ page
   await query(page, 'PRAGMA query_only = OFF');
   await expect(page.getByRole('alert')).toHaveCount(0);
   expect(await bodies(page)).toEqual(['<p>Do not lose this</p>']);
+  expectSqliteWarning(browserErrors, 'SQLITE_READONLY');
 });
 
 test('a verse is filled in from a link, checked when typed, and opens the reader', async ({

@@ -1,25 +1,38 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type Page, type Request } from '@playwright/test';
 import { readManifest } from '../../tools/content/built';
 import { press } from './controls';
 
 export { expect };
 
 const ORDINARY_THURSDAY = '2027-01-14T09:00:00-05:00';
+const PLAYWRIGHTS_OWN = 'Service Worker registration blocked by Playwright';
 
 /**
- * Fails on any console error or uncaught exception, in any tab. A test that provokes one on
- * purpose takes it out of `browserErrors` and checks it.
+ * Fails on any console error or warning, uncaught exception, breach of the content security policy
+ * or request to another origin, in any tab. A test that provokes one on purpose takes it out of
+ * `browserErrors` and checks it.
  */
 export const test = base.extend<{ browserErrors: string[] }>({
   browserErrors: [
-    async ({ context }, runTest) => {
+    async ({ context, baseURL }, runTest) => {
       const errors: string[] = [];
       context.on('console', (message) => {
-        if (message.type() === 'error')
+        if (['error', 'warning'].includes(message.type()) && message.text() !== PLAYWRIGHTS_OWN)
           errors.push(`${message.text()} (${message.location().url})`);
       });
       context.on('weberror', (thrown) =>
         errors.push(thrown.error().stack || thrown.error().message),
+      );
+      const checkOrigin = (request: Request) => {
+        if (new URL(request.url()).origin !== baseURL && request.failure()?.errorText !== 'csp')
+          errors.push(`Requested ${request.url()}`);
+      };
+      context.on('requestfinished', checkOrigin).on('requestfailed', checkOrigin);
+      // A violation that the page catches, such as a trial of `eval`, logs nothing by itself.
+      await context.addInitScript(() =>
+        addEventListener('securitypolicyviolation', ({ violatedDirective, blockedURI }) =>
+          console.error(`Content Security Policy: ${violatedDirective} blocked ${blockedURI}`),
+        ),
       );
       await runTest(errors);
       expect(errors, 'errors in the browser').toEqual([]);
@@ -27,6 +40,12 @@ export const test = base.extend<{ browserErrors: string[] }>({
     { auto: true },
   ],
 });
+
+/** For a test that makes a statement fail: SQLite warns of it, and nothing else may be logged. */
+export function expectSqliteWarning(browserErrors: string[], code: string) {
+  expect(browserErrors.join()).toContain(code);
+  for (const warning of browserErrors.splice(0)) expect(warning).toMatch(/^sqlite3_step\(\)/);
+}
 
 /** Call it in a test, a group or a file that needs the Bible's text. */
 export function skipWithoutTexts() {

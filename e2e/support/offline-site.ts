@@ -25,6 +25,7 @@ async function release(folder) {
 /** A copy of the build on a server of the test's own, which can be updated or shut down. */
 export const test = base.extend({
   serviceWorkers: 'allow',
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from the pattern.
   site: async ({}, provide, testInfo) => {
     const folder = testInfo.outputPath('site');
     cpSync('dist', folder, { recursive: true });
