@@ -30,9 +30,9 @@ test('an episode is free to read, finish and unmark, apart from the Atlas', asyn
 
 test('the path keeps its place while an episode is read', async ({ page }) => {
   await page.goto('/journey');
-  await button(page, /Pentecost, unread/).click();
+  await button(page, /Pentecost, .*, unread/).click();
   await button(page, 'Finish this episode').click();
-  await expect(button(page, /Pentecost, read/)).toBeInViewport();
+  await expect(button(page, /Pentecost, .*, read/)).toBeInViewport();
 });
 
 test('a repeated tap opens an episode without finishing it', async ({ page }) => {

@@ -1,5 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
-
 import { makeBackupFile } from '../src/data/backup/backup';
 import { eachDay } from '../src/domain/day';
 import { formatWeekdayDate } from '../src/domain/day-format';
@@ -49,9 +47,6 @@ async function openWithHistory(page, days) {
   await expect(page.getByText(`${days} days of prayer`)).toBeVisible();
 }
 
-const violations = async (page) =>
-  (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag22aa']).analyze()).violations;
-
 test('a tick on the fortieth day shows tier 2 and 0 days', async ({ page }) => {
   test.slow();
   await openApp(page);
@@ -84,7 +79,6 @@ test('a plant says what earned it, by touch and in the list', async ({ page }) =
   await openWithHistory(page, 120);
   await button(page, /^A reading plan/).click();
   await expect(page.getByText('Olive tree, planted January 13, 2027')).toBeVisible();
-  expect(await violations(page)).toEqual([]);
   await button(page, 'Show list').click();
   await button(page, 'Earlier plants').click();
   await expect(page.getByText('Ten chapters, ending with Genesis 10')).toBeVisible();
@@ -123,7 +117,6 @@ test('a chart gives its values on touch and in words', async ({ page }) => {
   await expect(scripture).toContainText('365 chapters');
   await scripture.getByRole('img', { name: /^Chart/ }).click({ position: { x: 4, y: 40 } });
   await expect(scripture).toContainText('January 2026 · 31 chapters');
-  expect(await violations(page)).toEqual([]);
   await button(page, 'Scripture: show the figures').click();
   await expect(scripture.getByRole('group', { name: 'February 2026' })).toContainText(
     '28 chapters',

@@ -17,7 +17,8 @@ function BookTile({ book, counts }: { book: Book; counts: ChaptersByBook }) {
   const { read, fraction, inWords } = tally([book], counts);
   return (
     <Tile
-      aria-label={`${book.name}, ${inWords} read`}
+      // Voice control looks for the words that are shown.
+      aria-label={`${book.name}, ${inWords} read. Shown as ${book.abbreviation} ${read}/${book.chapterCount}`}
       fraction={fraction}
       onPress={() => router.push(bookRoute(book))}
       style={{ minHeight: 56 }}

@@ -39,6 +39,8 @@ export function DayTile({ day, kept, isToday, chosen, onPress }: Props) {
     formatWeekdayDate(day),
     kept && `${kept.title}. ${describeRank(kept)}. ${COLOUR_NAMES[kept.colour]}`,
     observance && OBSERVANCES[observance].title,
+    // Voice control looks for the words that are shown.
+    kept && `Shown as ${dayOfMonth(day)} ${COLOUR_LETTERS[kept.colour]}`,
     isToday && 'Today',
     chosen && 'Selected',
   ];
