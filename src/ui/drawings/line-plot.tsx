@@ -1,4 +1,6 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg from 'react-native-svg';
 import { LineChart } from 'react-native-wagmi-charts';
 
 // The library keeps this much of its height for cursor labels, which are drawn elsewhere here.
@@ -29,9 +31,11 @@ export const LinePlot = memo(function LinePlot({ values, top, width, height, col
         yGutter={GUTTER}
         style={{ marginTop: -GUTTER }}
       >
-        <LineChart.Path color={colour} width={2} showInactivePath={false} pathProps={PATH}>
-          <LineChart.Gradient />
-        </LineChart.Path>
+        {/* Within the path it would get an unsized canvas, which a browser cuts off at 300 points. */}
+        <Svg width={width} height={height + GUTTER} style={StyleSheet.absoluteFill}>
+          <LineChart.Gradient key={`${width} ${values.join()}`} color={colour} />
+        </Svg>
+        <LineChart.Path color={colour} width={2} showInactivePath={false} pathProps={PATH} />
       </LineChart>
     </LineChart.Provider>
   );
