@@ -45,6 +45,11 @@
       :where(h1) {
         outline: none;
       }
+      /* The chart library gives its shading no size, and a browser would cut it at 300 by 150. */
+      :where(svg:not([width], [viewBox])) {
+        width: 100%;
+        height: 100%;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #16140f;

@@ -18,7 +18,7 @@ export const layoutFindings = (page: Page) =>
     const CONTROLS =
       'a, button, input, textarea, [role=button], [role=link], [role=checkbox], [role=radio], [role=switch], [role=tab], [role=slider]';
     const front = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
-    return [...front.querySelectorAll(':not(svg *, svg:empty, [inert] *)')].flatMap((element) => {
+    return [...front.querySelectorAll(':not(svg *, [inert] *)')].flatMap((element) => {
       const { left, right, width, height } = element.getBoundingClientRect();
       if (width === 0 || height === 0) return [];
       const name = `<${element.localName}> “${element.ariaLabel ?? element.textContent.slice(0, 40)}”`;
