@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import 'expo';
 import { ctx } from 'expo-router/_ctx';
 
 import { createServices } from './src/platform/services';

@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import 'expo';
 import { createElement } from 'react';
 
 import { createServices } from '../src/platform/services';

@@ -12,9 +12,13 @@ import { createStore } from './state/store';
 
 type Routes = ComponentProps<typeof ExpoRoot>['context'];
 
+const FIRST_ROUTES = ['./_layout.tsx', './(tabs)/_layout.tsx', './(tabs)/index.tsx'];
+
 /** `Overlay` is drawn over the app, and can use its store. */
 export function start(routes: Routes, services: Services, Overlay?: ComponentType) {
   void preventAutoHideAsync();
+  // In a browser, the router would fetch these one after another.
+  void Promise.allSettled(FIRST_ROUTES.map((route) => routes(route)));
   const store = createStore(services);
   store.dispatch(followClock());
   void store.dispatch(openSession());

@@ -8,6 +8,7 @@ import type { HabitDraft } from '../src/domain/habits/habit';
 import { EVERY_DAY, type Schedule } from '../src/domain/habits/schedule';
 import { PLAN_OF_LIFE } from '../src/domain/habits/suggestions';
 import { journalText } from '../src/domain/journal/journal-text';
+import { calendarChoiceFor } from '../src/domain/liturgy/calendar-choice';
 import { BOOKS } from '../src/domain/scripture/books';
 
 const OWN_HABITS = [
@@ -209,5 +210,5 @@ async function write(user: UserDb, { lastDay, days: dayCount, habits: habitCount
     })),
   );
 
-  await writeSettings(user, { onboarded: true });
+  await writeSettings(user, { onboarded: true, calendar: calendarChoiceFor('US') });
 }

@@ -12,7 +12,7 @@ export const testServices = (sqlite: DatabaseSync, clock: Clock): Services => ({
   files: fakeFiles(),
   voice: { findSpeaker: async () => null },
   phone: null,
-  region: 'US',
+  region: () => 'US',
   createEntitlementService: localEntitlementService,
   databases: {
     userFile: { listSetAside: async () => [], eraseSetAside: async () => {} },

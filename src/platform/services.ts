@@ -17,7 +17,7 @@ export function createServices(): Services {
     files: deviceFiles,
     voice: deviceVoice,
     phone,
-    region: getLocales()[0].regionCode,
+    region: () => getLocales()[0].regionCode,
     createEntitlementService: localEntitlementService,
   };
 }

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
+import { useHabitsQuery, useTalliesQuery } from '../state/habits';
 import { useAppSelector, useSetting, useToday } from '../state/hooks';
 import { useLiturgicalDay } from '../state/liturgy';
 import { FONT_FILES } from '../ui/fonts';
@@ -16,10 +17,15 @@ export function Shell({ children }: { children: ReactNode }) {
   const ready = useAppSelector((state) => state.session.ready);
   const fault = useAppSelector((state) => state.session.fault);
   const downloading = useAppSelector((state) => state.session.contentDownload !== null);
-  const today = useLiturgicalDay(useToday());
+  const day = useToday();
+  const today = useLiturgicalDay(day);
 
   const [shown, setShown] = useState(false);
-  const settled = fault !== null || (ready && (downloading || !today.isLoading));
+  // With these in hand, Today is drawn in one pass.
+  const skip = !ready || shown;
+  const records = [useHabitsQuery(undefined, { skip }), useTalliesQuery(day, { skip })];
+  const hasRecords = ready && !records.some(({ isLoading }) => isLoading);
+  const settled = fault !== null || (hasRecords && (downloading || !today.isFetching));
   if (!shown && settled && (fontsLoaded || fontError)) setShown(true);
   useEffect(() => {
     if (shown) hideSplash();

@@ -12,7 +12,9 @@ import { checkEntitlement } from './subscription';
 export const reloadUserData = (): AppThunk => async (dispatch, _getState, context) => {
   const user = await context.user();
   const [stored, entitlement] = await Promise.all([readSettings(user), readEntitlement(user)]);
-  const settings = { ...defaultSettings(context.services.region), ...stored };
+  // Asking for the region loads the locale tables, which is slow, and only a first launch needs it.
+  const region = stored.calendar ? null : context.services.region();
+  const settings = { ...defaultSettings(region), ...stored };
   dispatch(api.util.invalidateTags([...USER_TAGS]));
   dispatch(session.actions.opened({ settings, entitlement }));
 };

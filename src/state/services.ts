@@ -15,6 +15,6 @@ export interface Services {
   /** Null in a browser. */
   phone: Phone | null;
   /** The device's ISO 3166 region, such as "US", if it has one. */
-  region: string | null;
+  region(): string | null;
   createEntitlementService(user: UserDb, clock: Clock): EntitlementService;
 }

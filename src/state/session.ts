@@ -22,11 +22,11 @@ interface Session {
   notice: { message: string } | null;
 }
 
-export const newSession = (moment: Moment, region: string | null): Session => ({
+export const newSession = (moment: Moment): Session => ({
   ready: false,
   fault: null,
   moment,
-  settings: defaultSettings(region),
+  settings: defaultSettings(null),
   entitlement: NO_ENTITLEMENT,
   contentDownload: null,
   notice: null,
@@ -36,7 +36,7 @@ const stampOf = ({ moment, settings }: Session) => stampAt(moment, settings.dayE
 
 export const session = createSlice({
   name: 'session',
-  initialState: () => newSession({ epochMs: 0, utcOffsetMinutes: 0 }, null),
+  initialState: () => newSession({ epochMs: 0, utcOffsetMinutes: 0 }),
   reducers: {
     opened(state, { payload }: PayloadAction<Pick<Session, 'settings' | 'entitlement'>>) {
       Object.assign(state, payload, { ready: true, fault: null });

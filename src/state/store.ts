@@ -38,7 +38,7 @@ export function createStore(services: Services) {
     },
     // A browser's Redux extension would keep a history of every tick in an examination.
     devTools: false,
-    preloadedState: { session: newSession(services.clock.now(), services.region) },
+    preloadedState: { session: newSession(services.clock.now()) },
     middleware: (defaults) =>
       // The two checks would walk whole chapters of cached text on every action.
       defaults({

@@ -18,5 +18,9 @@ exports.createMetroConfig = (projectRoot) => {
   config.cacheStores = ({ FileStore }) => [
     new FileStore({ root: path.join(repository, '.cache/metro') }),
   ];
+  // A module then runs when it is first used, and launch pays only for what Today needs.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
   return config;
 };

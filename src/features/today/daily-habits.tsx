@@ -11,9 +11,12 @@ import { Button } from '../../ui/button';
 import { Card, RowCard } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
 import { Text } from '../../ui/text';
-import { Loaded } from '../../widgets/loaded';
+import { keepingLast, Loaded } from '../../widgets/loaded';
 import { CupCard } from './cup-card';
 import { HabitRow } from './habit-row';
+import { usePainted } from './use-painted';
+
+const ROWS_IN_VIEW = 8;
 
 function NoHabits() {
   return (
@@ -30,10 +33,9 @@ function NoHabits() {
 
 export function DailyHabits({ habits, today }: { habits: Habit[]; today: Day }) {
   const [chosenDay, chooseDay] = useState(today);
-  const query = useTalliesQuery(chosenDay);
-  // The day on screen stays until the chosen one has loaded, so that nothing jumps.
+  const rowCount = usePainted() ? Infinity : ROWS_IN_VIEW;
   return (
-    <Loaded query={{ ...query, currentData: query.isError ? undefined : query.data }}>
+    <Loaded query={keepingLast(useTalliesQuery(chosenDay))}>
       {({ day, tallies }) => {
         const items = checklist(habits, tallies, day);
         return (
@@ -54,7 +56,7 @@ export function DailyHabits({ habits, today }: { habits: Habit[]; today: Day }) 
               <NoHabits />
             ) : (
               <RowCard>
-                {items.map((item) => (
+                {items.slice(0, rowCount).map((item) => (
                   <HabitRow key={item.habit.id} {...item} day={day} isToday={day === today} />
                 ))}
                 <Button kind="plain" label="Manage habits" onPress={() => router.push('/habits')} />

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
+import { memo, startTransition, useOptimistic } from 'react';
 
 import type { Day } from '../../domain/day';
 import { describeQuota, type ChecklistItem } from '../../domain/habits/checklist';
@@ -11,6 +11,7 @@ import { useSetTickMutation } from '../../state/habits';
 import { useAppSelector } from '../../state/hooks';
 import { Button } from '../../ui/button';
 import { CheckRow } from '../../ui/check-row';
+import { nextPaint } from '../../widgets/next-paint';
 import { practiceRoute } from '../../widgets/practice-route';
 
 type Props = ChecklistItem & { day: Day; isToday: boolean };
@@ -25,8 +26,9 @@ function describe({ habit, schedule, tally, targeted, day }: Props, utcOffsetMin
     }).split('T');
     return date === day ? `Done at ${formatTime(time)}` : 'Done';
   }
-  if (targeted && habit.link === 'rosary') return MYSTERY_NAMES[mysteriesOn(day)];
-  if (targeted && habit.link === 'scripture') return 'The day’s readings';
+  if (!targeted) return `Not due · ${describeSchedule(schedule)}`;
+  if (habit.link === 'rosary') return MYSTERY_NAMES[mysteriesOn(day)];
+  if (habit.link === 'scripture') return 'The day’s readings';
   return describeSchedule(schedule);
 }
 
@@ -35,12 +37,19 @@ export const HabitRow = memo(function HabitRow(props: Props) {
   const [setTick] = useSetTickMutation({ selectFromResult: () => ({}) });
   const utcOffsetMinutes = useAppSelector((state) => state.session.moment.utcOffsetMinutes);
   const route = isToday && !tally.doneAt && habit.link && practiceRoute(habit.link, day);
+  const [checked, showChecked] = useOptimistic(tally.doneAt !== null);
+  const tick = (done: boolean) =>
+    startTransition(async () => {
+      showChecked(done);
+      await nextPaint();
+      await setTick({ habitId: habit.id, day, done });
+    });
   return (
     <CheckRow
       title={habit.name}
       detail={describe(props, utcOffsetMinutes)}
-      checked={tally.doneAt !== null}
-      onChange={(done) => setTick({ habitId: habit.id, day, done })}
+      checked={checked}
+      onChange={tick}
       beside={
         route && (
           <Button

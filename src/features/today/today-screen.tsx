@@ -3,9 +3,11 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 
+import type { Day } from '../../domain/day';
 import { formatWeekdayDate } from '../../domain/day-format';
+import { isPrecept, observanceOf, OBSERVANCES } from '../../domain/liturgy/observance';
 import { useHabitsQuery } from '../../state/habits';
-import { useToday } from '../../state/hooks';
+import { useSetting, useToday } from '../../state/hooks';
 import { useLiturgicalDay } from '../../state/liturgy';
 import { IconButton } from '../../ui/button';
 import { Screen } from '../../ui/screen';
@@ -19,12 +21,31 @@ import { SeasonLine } from '../../widgets/season-line';
 import { UnfinishedPrayers } from '../../widgets/unfinished-prayers';
 import { DailyHabits } from './daily-habits';
 import { ReadingsCard } from './readings-card';
+import { usePainted } from './use-painted';
+
+function RestOfDay({ today }: { today: Day }) {
+  return (
+    <>
+      <DayNotices />
+      <UnfinishedPrayers />
+      <NovenasToday />
+      <PlansToday />
+      <ReadingsCard day={today} />
+      <SaintsOfDay day={today} />
+      <ExportSuggestion />
+    </>
+  );
+}
 
 export function TodayScreen() {
+  const painted = usePainted();
   const today = useToday();
   const liturgicalDay = useLiturgicalDay(today).currentData;
+  const { calendar } = useSetting('calendar');
+  const observance = liturgicalDay ? observanceOf(liturgicalDay, calendar) : null;
   return (
     <Screen
+      eyebrow={isPrecept(observance) ? OBSERVANCES[observance].title : undefined}
       title={formatWeekdayDate(today)}
       subtitle={liturgicalDay?.title}
       bar={liturgicalDay && <SeasonLine {...liturgicalDay} />}
@@ -44,14 +65,8 @@ export function TodayScreen() {
       <Loaded query={useHabitsQuery()}>
         {(habits) => <DailyHabits key={today} habits={habits} today={today} />}
       </Loaded>
-      {/* These come later, and so stand below the habits, which must not move under a thumb. */}
-      <DayNotices />
-      <UnfinishedPrayers />
-      <NovenasToday />
-      <PlansToday />
-      <ReadingsCard day={today} />
-      <SaintsOfDay day={today} />
-      <ExportSuggestion />
+      {/* This comes later, and so stands below the habits, which must not move under a thumb. */}
+      {painted && <RestOfDay today={today} />}
     </Screen>
   );
 }

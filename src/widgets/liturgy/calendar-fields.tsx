@@ -44,7 +44,7 @@ export function CalendarFields() {
         options={CALENDAR_OPTIONS}
         value={choice.calendar}
         onChange={(calendar) =>
-          calendar !== choice.calendar && change(usualChoiceOf(calendar, region))
+          calendar !== choice.calendar && change(usualChoiceOf(calendar, region()))
         }
       />
       <Section title="Epiphany">

@@ -6,6 +6,7 @@ import type { Devotion } from '../../../domain/prayer/devotion';
 import { api } from '../../../state/api';
 import { useAppDispatch } from '../../../state/hooks';
 import { prayerPlacesApi } from '../../../state/prayer-places';
+import { nextPaint } from '../../../widgets/next-paint';
 import { usePrayerTime } from '../../../widgets/use-prayer-time';
 import { useStayAwake } from '../../../widgets/use-stay-awake';
 
@@ -48,9 +49,7 @@ export function usePlace({ kind, id, steps }: Devotion, saved: Place | null) {
       (steps[step]?.turn ? feelTurn : feelBead)();
 
       const place = { devotion: { kind, id }, step, time: readTime() };
-      const save = () => void dispatch(savePrayerPlace.initiate(place, { track: false }));
-      // The write waits until the bead has been painted.
-      requestAnimationFrame(() => setTimeout(save));
+      void nextPaint().then(() => dispatch(savePrayerPlace.initiate(place, { track: false })));
     },
     [dispatch, finish, readTime, kind, id, steps],
   );

@@ -1,0 +1,3 @@
+/** Lets a tap show before the work that it starts. */
+export const nextPaint = () =>
+  new Promise<void>((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
