@@ -36,6 +36,8 @@ export const USER_TAGS = [
 export const api = createApi({
   baseQuery: fakeBaseQuery<Failure>(),
   tagTypes: USER_TAGS,
+  // By default a write would not show until every query had ended, the content's download included.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 
@@ -50,11 +52,17 @@ type QueryFn<Result, Arg> = (
 export function withContext<Result, Arg = void>(
   work: Work<Context, Arg, Result>,
 ): QueryFn<Result, Arg> {
-  return async (arg, { extra, getState }) => {
+  return async (arg, { extra, getState, type }) => {
     const context = extra as Context;
     const { dayEndsAt } = (getState() as SessionState).session.settings;
     try {
-      const result = await work(context, arg, stampAt(context.services.clock.now(), dayEndsAt));
+      let result, writesBefore;
+      // Invalidation passes over a running query, so one that a write has overtaken reads again.
+      do {
+        writesBefore = context.writes;
+        result = await work(context, arg, stampAt(context.services.clock.now(), dayEndsAt));
+      } while (type === 'query' && context.writes !== writesBefore);
+      if (type === 'mutation') context.writes += 1;
       // RTK Query takes undefined for a missing result.
       return { data: (result ?? null) as Result };
     } catch (error) {

@@ -15,6 +15,7 @@ export const reloadUserData = (): AppThunk => async (dispatch, _getState, contex
   // Asking for the region loads the locale tables, which is slow, and only a first launch needs it.
   const region = stored.calendar ? null : context.services.region();
   const settings = { ...defaultSettings(region), ...stored };
+  context.writes += 1;
   dispatch(api.util.invalidateTags([...USER_TAGS]));
   dispatch(session.actions.opened({ settings, entitlement }));
 };

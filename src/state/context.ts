@@ -11,6 +11,8 @@ export interface Context {
   content(): Promise<ContentDb>;
   /** Makes `user` open the file afresh. */
   forgetUser(): void;
+  /** How many times the person's records have been changed. */
+  writes: number;
   /** Is told when a statement finds `user.db` damaged. */
   onDamage?: (error: unknown) => void;
 }
@@ -40,6 +42,7 @@ export function createContext(services: Services, onDownload: (fraction: number)
     user: user.get,
     content: content.get,
     forgetUser: user.forget,
+    writes: 0,
   };
   return context;
 }
