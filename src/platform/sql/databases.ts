@@ -1,9 +1,8 @@
 import { ANDROID_FILES_PATH, IOS_LIBRARY_PATH, open, type DB } from '@op-engineering/op-sqlite';
-import { Asset } from 'expo-asset';
 import { Platform } from 'react-native';
 
-import contentAsset from '../../../assets/generated/content.db';
 import type { Databases, SqlDriver, SqlRow } from '../../ports/sql';
+import { contentUri } from './phone-content-file';
 import { phoneUserFile } from './phone-user-file';
 
 // Not Android's `databases` folder: expo-file-system could not set a damaged file aside there.
@@ -44,10 +43,7 @@ export const databases: Databases = {
   },
 
   async openContent() {
-    // iOS reads the file in the app's bundle. Android copies it out, and verifies the copy's hash.
-    const { localUri } = await Asset.fromModule(contentAsset).downloadAsync();
-    if (!localUri) throw new Error('The library of texts is missing from the app.');
-    const path = decodeURIComponent(new URL(localUri).pathname);
+    const path = decodeURIComponent(new URL(await contentUri()).pathname);
     const slash = path.lastIndexOf('/');
     const driver = phoneDriver(
       open({ location: path.slice(0, slash), name: path.slice(slash + 1), readOnly: true }),
