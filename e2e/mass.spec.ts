@@ -28,6 +28,8 @@ test('Sunday Mass is followed to its end and logged, with the screen kept lit', 
   await button(page, 'Go to a part').click();
   await button(page, 'The Creed').click();
   await expect(heading(page, 'The Creed')).toBeInViewport();
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('radiogroup', { name: 'The Creed' }).locator(':focus')).toBeVisible();
   await page.getByRole('radiogroup', { name: 'The Creed' }).getByText('Latin').click();
   await expect(page.getByText('Credo in unum Deum')).toBeVisible();
 

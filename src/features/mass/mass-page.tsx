@@ -13,6 +13,7 @@ import { RowCard } from '../../ui/card';
 import { SwitchRow } from '../../ui/check-row';
 import { LargeType } from '../../ui/large-type';
 import { Column } from '../../ui/layout';
+import { moveFocus } from '../../ui/move-focus';
 import { useScreenStyles } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useStayAwake } from '../../widgets/use-stay-awake';
@@ -65,10 +66,12 @@ export function MassPage({ ref, order, ending, children }: Props) {
 
   useImperativeHandle(ref, () => ({
     skipTo(partId) {
-      if (!column.current) return;
-      places.current
-        .get(partId)
-        ?.measureLayout(column.current, (_, y) => page.current?.scrollTo({ y, animated: false }));
+      const place = places.current.get(partId);
+      if (!place || !column.current) return;
+      place.measureLayout(column.current, (_, y) => {
+        page.current?.scrollTo({ y, animated: false });
+        moveFocus(place);
+      });
     },
   }));
 
@@ -87,6 +90,7 @@ export function MassPage({ ref, order, ending, children }: Props) {
                   key={placed.part.id}
                   ref={(place) => void places.current.set(placed.part.id, place)}
                   collapsable={false}
+                  tabIndex={-1}
                 >
                   <SectionRule title={index === 0 ? MASS_SECTIONS[id] : undefined} />
                   <Part {...placed} explained={explained} />
