@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AGES, countDone, nextEpisode, type Journey } from '../../domain/journey/episode';
 import { useNarrativeJourneyQuery } from '../../state/journey';
@@ -9,14 +9,14 @@ import { Column } from '../../ui/layout';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
+import { useTextScale } from '../../ui/use-text-scale';
 import { Loaded } from '../../widgets/loaded';
 import { AgeStage } from './age-stage';
 import { courseOf } from './drawing/course';
 import { JourneyEnd } from './journey-end';
 
 function JourneyPath({ journey }: { journey: Journey }) {
-  const textScale = useTheme().textScale * useWindowDimensions().fontScale;
+  const textScale = useTextScale();
   const [width, setWidth] = useState(0);
   return (
     // A screen under another has no width in a browser, and must keep its place all the same.

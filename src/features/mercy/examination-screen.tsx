@@ -10,11 +10,10 @@ import {
   useSavedExaminationQuery,
 } from '../../state/mercy';
 import { Button, IconButton } from '../../ui/button';
-import { Line } from '../../ui/layout';
-import { ProgressBar } from '../../ui/progress-bar';
 import { ScreenFrame, useScreenStyles } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { Found } from '../../widgets/found';
+import { Pager } from '../../widgets/pager';
 import { CategoryPage } from './category-page';
 import { ContentsPage } from './contents-page';
 
@@ -32,17 +31,13 @@ function Examination({ all }: { all: Category[] }) {
   const place = `${index + 1} of ${categories.length}`;
 
   const footer = open ? (
-    <>
-      <ProgressBar label={`Part ${place}`} fraction={(index + 1) / categories.length} />
-      <Line gap={8} wrap style={{ marginTop: 4 }}>
-        <Button kind="plain" label="Previous" onPress={() => turnTo(categories[index - 1])} />
-        <Button
-          label={next ? 'Next' : 'See my list'}
-          onPress={() => (next ? turnTo(next) : router.navigate('/mercy/summary'))}
-          style={{ flexGrow: 1 }}
-        />
-      </Line>
-    </>
+    <Pager
+      index={index}
+      count={categories.length}
+      lastLabel="See my list"
+      onPrevious={() => turnTo(categories[index - 1])}
+      onNext={() => (next ? turnTo(next) : router.navigate('/mercy/summary'))}
+    />
   ) : (
     <Button label="Begin" onPress={() => turnTo(next)} />
   );

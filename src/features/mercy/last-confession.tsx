@@ -9,13 +9,13 @@ import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Column, Line } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
+import { useTextScale } from '../../ui/use-text-scale';
 import { Loaded } from '../../widgets/loaded';
 import { OpenDoor } from './open-door';
 
 export function LastConfession() {
   const today = useToday();
-  const { textScale } = useTheme();
+  const textScale = useTextScale();
   return (
     <Loaded query={useLastConfessionQuery()}>
       {(last) => (

@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Sunset from 'lucide-react-native/icons/sunset';
+import { StyleSheet } from 'react-native';
 
 import { useToday } from '../../state/hooks';
 import { useLiturgicalDay } from '../../state/liturgy';
@@ -10,10 +11,10 @@ import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Line } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { makeStyles } from '../../ui/theme';
+import { useTextScale } from '../../ui/use-text-scale';
 
 export function DailyPrayers() {
-  const styles = useStyles();
+  const scale = useTextScale();
   const isEaster = useLiturgicalDay(useToday()).data?.season === 'easter';
   // In pairs, so that a narrow screen wraps them two and two.
   const pairs = [
@@ -29,9 +30,18 @@ export function DailyPrayers() {
   return (
     <Line wrap gap={8} style={styles.even}>
       {pairs.map((pair, index) => (
-        <Line key={index} wrap gap={8} style={[styles.even, styles.pair]}>
+        <Line
+          key={index}
+          wrap
+          gap={8}
+          style={[styles.even, styles.pair, { flexBasis: 160 * scale }]}
+        >
           {pair.map(({ id, label, icon }) => (
-            <Card key={id} style={styles.tile} onPress={() => router.navigate(`/prayers/${id}`)}>
+            <Card
+              key={id}
+              style={[styles.tile, { flexBasis: 72 * scale }]}
+              onPress={() => router.navigate(`/prayers/${id}`)}
+            >
               <Icon glyph={icon} tone="accent" />
               <Text variant="control" centred>
                 {label}
@@ -44,8 +54,8 @@ export function DailyPrayers() {
   );
 }
 
-const useStyles = makeStyles(({ textScale }) => ({
+const styles = StyleSheet.create({
   even: { alignItems: 'stretch' },
-  pair: { flexGrow: 1, flexShrink: 1, flexBasis: 160 * textScale },
-  tile: { flexGrow: 1, flexBasis: 72 * textScale, alignItems: 'center', paddingHorizontal: 4 },
-}));
+  pair: { flexGrow: 1, flexShrink: 1 },
+  tile: { flexGrow: 1, alignItems: 'center', paddingHorizontal: 4 },
+});

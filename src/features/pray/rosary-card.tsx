@@ -11,11 +11,11 @@ import { Card } from '../../ui/card';
 import { Beads } from '../../ui/drawings/beads';
 import { Column, Line } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { useTheme } from '../../ui/theme';
+import { useTextScale } from '../../ui/use-text-scale';
 
 export function RosaryCard() {
   const today = useToday();
-  const { textScale } = useTheme();
+  const textScale = useTextScale();
   const isSubscriber = useIsSubscriber();
   const [{ beads }] = useState(() => stringBeads(rosaryOrder()));
   return (

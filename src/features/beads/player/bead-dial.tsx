@@ -8,6 +8,7 @@ import { BEADS_WIDTH, layOutBeads } from '../../../ui/drawings/beads-shape';
 import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { PAGE_MARGIN, useTheme } from '../../../ui/theme';
+import { useTextScale } from '../../../ui/use-text-scale';
 
 const BARS_HEIGHT = 124;
 /** The height that the Our Father needs, for each point of its type. */
@@ -18,10 +19,10 @@ const SMALL = 84;
 
 /** How wide the beads may be and still leave room for the words. */
 function useRoom(drawingHeight: number) {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  const { readingSize, textScale } = useTheme();
-  const scale = textScale * fontScale;
+  const { readingSize } = useTheme();
+  const scale = useTextScale();
   const spare = height - top - bottom - BARS_HEIGHT - WORDS_HEIGHT * readingSize * scale;
   const room = Math.min(
     BEADS_WIDTH,
@@ -41,7 +42,7 @@ interface Props extends Omit<ComponentProps<typeof Beads>, 'width'> {
 export function BeadDial({ caption, makeRoom, ...drawing }: Props) {
   const room = useRoom(useMemo(() => layOutBeads(drawing.beads).height, [drawing.beads]));
   const width = makeRoom ? null : room;
-  const { textScale } = useTheme();
+  const textScale = useTextScale();
   const centred = width !== null;
   return (
     <View style={centred ? styles.round : styles.beside}>
