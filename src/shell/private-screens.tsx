@@ -4,9 +4,9 @@ import { useEffect } from 'react';
 import type { AppSwitcher } from '../ports/phone';
 import { useSetting } from '../state/hooks';
 
-const ALWAYS_PRIVATE = /^\/(journal|mercy)/;
+const ALWAYS_PRIVATE = /^\/(journal|mercy|novenas)/;
 
-/** Hides the journal and Mercy Moment in the app switcher, and with the app lock every screen. */
+/** Hides what is confided in the app switcher, and with the app lock every screen. */
 export function PrivateScreens({ appSwitcher }: { appSwitcher: AppSwitcher }) {
   const path = usePathname();
   const hidden = useSetting('appLock') || ALWAYS_PRIVATE.test(path);
