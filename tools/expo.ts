@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 export function runExpo(command: string[], project: string): void {
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...command], {
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     cwd: project,
     stdio: 'inherit',
   });

@@ -1,18 +1,14 @@
-import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { runExpo } from '../expo';
 import { ROOT } from '../paths';
 import { bundleFaults } from './bundle-sources';
 
 function exportBundles(folder: string): void {
   // Bytecode holds the same modules, and its compiler does not run on every processor.
   const options = ['--platform', 'all', '--source-maps', '--no-bytecode', '--output-dir', folder];
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...options], {
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    cwd: ROOT,
-    stdio: 'inherit',
-  });
+  runExpo(['export', ...options], ROOT);
 }
 
 const folder = mkdtempSync(path.join(tmpdir(), 'bundles-'));

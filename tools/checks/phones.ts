@@ -1,7 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { runExpo } from '../expo';
 import { ROOT } from '../paths';
 import { androidPromises } from './android-project';
 import { iosPromises } from './ios-project';
@@ -11,11 +11,7 @@ function prebuild(folder: string): void {
     cpSync(path.join(ROOT, name), path.join(folder, name), { recursive: true });
   }
   symlinkSync(path.join(ROOT, 'node_modules'), path.join(folder, 'node_modules'), 'junction');
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    cwd: folder,
-    stdio: 'inherit',
-  });
+  runExpo(['prebuild', '--no-install'], folder);
 }
 
 async function checkPhones() {
