@@ -2,17 +2,18 @@
   kind: step
   title: Find a time
   text: >-
-    Most parishes list their times for confession, often on a Saturday. You may go to any church,
-    and you need not give your name. If it has been many years, you may prefer to ring and ask for
-    an appointment, so that no one is waiting behind you.
+    Most parishes list their times for confession, often on a Saturday. You may go to any Catholic
+    church, and you need not give your name. If it has been many years, you may prefer to ring and
+    ask for an appointment, so that no one is waiting behind you.
 
 - id: prepare
   kind: step
   title: Look back, with God
   text: >-
     Ask the Holy Spirit for light, and go through the examination once. A quarter of an hour is
-    enough, even for many years. You must confess the grave sins that you remember, and roughly
-    how often. It is good to mention lesser ones, but you need not list them all.
+    enough, even for many years. You must confess the grave sins that you remember and have not yet
+    confessed, and roughly how often. It is good to mention lesser ones, but you need not list them
+    all.
 
 - id: go-in
   kind: step

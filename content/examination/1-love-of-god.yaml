@@ -58,13 +58,17 @@
       text: I received Communion while sure that I had a mortal sin still to confess.
     - id: sin-concealed
       text: I deliberately kept back a grave sin in confession.
-      note: A sin that you forgot was forgiven with the rest. If it was grave, just mention it now.
+      note: >-
+        The priest will help you to make that confession again. A sin that you only forgot was
+        forgiven. If it was grave, just mention it now.
     - id: penance-undone
       text: I did not bother to do the penance that I was given.
     - id: yearly-duties
-      text: I let more than a year pass without confessing grave sin, or without Communion at Easter.
+      text: I let more than a year pass without confessing grave sin, or without Communion in Easter Time.
     - id: fast-ignored
       text: I ignored a day of fasting or abstinence, or the hour’s fast before Communion.
-      note: Age, pregnancy and ill health, an eating disorder included, excuse you from fast days.
+      note: >-
+        Fast days bind from 18 until 59, abstinence from 14. Pregnancy or illness, eating
+        disorders included, can excuse you. The elderly, sick and their carers need no Communion fast.
     - id: church-unsupported
       text: I gave nothing of my time or means to the Church, though I was able to.

@@ -27,8 +27,8 @@
   introduction: Every life is God’s gift, from conception to natural death. That includes your own.
   care: >-
     A miscarriage is no one’s sin, and neither is an illness of body or mind. Addiction, fear and
-    pressure from others lessen guilt. If you hurt yourself or have tried to end your life, God
-    looks on you with tenderness. Please tell a doctor or someone you trust.
+    pressure from others can lessen guilt, or even remove it. If you hurt yourself or have tried to
+    end your life, God looks on you with tenderness. Please tell a doctor or someone you trust.
   prompts:
     - id: violence-done
       text: I struck, injured or threatened someone.
@@ -46,7 +46,7 @@
     - id: drank-to-excess
       text: I chose to drink until I was no longer in control of myself.
     - id: drugs-misused
-      text: I misused drugs or medicines, or supplied them to someone else.
+      text: I misused drugs or medicines, or supplied them for someone else to misuse.
     - id: health-disregarded
       text: I took foolish risks with my health, or would not give my body the care that it needs.
     - id: led-into-sin

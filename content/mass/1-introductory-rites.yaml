@@ -25,7 +25,7 @@
   title: The entrance in silence
   when: [good-friday]
   posture: kneel
-  postureNote: Stand when the priest rises for the prayer.
+  postureNote: Stand as the priest enters, kneel when he lies down, and rise with him for the prayer.
   meaning: >-
     The altar is bare, and there is no song or greeting. The priest lies face down before it, and
     the whole Church is silent at the death of her Lord.
@@ -55,7 +55,9 @@
   title: The entrance
   unless: [easter-vigil, palm-sunday]
   posture: stand
-  postureNote: On arriving, bless yourself with holy water and genuflect towards the tabernacle.
+  postureNote: >-
+    On arriving, bless yourself with holy water. Genuflect towards the tabernacle, unless it is
+    empty.
   meaning: >-
     The priest and ministers come in, often to a hymn, and people who arrived one by one become
     one body. He kisses the altar, which stands for Christ.

@@ -181,8 +181,8 @@
       - >-
         And in one Lord, Jesus Christ, God’s only-begotten Son, born of the Father before all
         worlds: God of God, light of light, true God of true God; begotten and not made, of one
-        substance with the Father, by whom all things were made. For us and for our salvation he
-        descended from heaven.
+        substance with the Father, by whom all things were made. For us men and for our salvation
+        he descended from heaven.
       - And he took flesh by the Holy Spirit from the Virgin Mary, and was made man.
       - >-
         He was crucified also for us under Pontius Pilate; he suffered and was buried. On the third

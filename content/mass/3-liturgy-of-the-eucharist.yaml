@@ -63,7 +63,7 @@
 - id: consecration
   title: The Consecration
   posture: kneel
-  postureNote: If you cannot kneel, bow when the priest genuflects.
+  postureNote: If you cannot kneel, bow deeply when the priest genuflects.
   meaning: >-
     The priest speaks Christ’s words from the Last Supper. The bread and wine become his Body and
     Blood, though they look and taste as before, and his one sacrifice on the Cross is made
@@ -166,9 +166,10 @@
     In the United States it is usual to bow your head and receive standing, though you may kneel.
     Receive on the tongue or, where it is allowed, in the hand.
   meaning: >-
-    Christ gives himself whole under either form. Catholics may receive who have fasted for an
-    hour and know of no unconfessed mortal sin. Anyone else is welcome to stay and pray or, in
-    many parishes, to come up with arms crossed for a blessing.
+    Christ gives himself whole under either form. Catholics may receive who know of no unconfessed
+    mortal sin and have fasted for an hour. The elderly, the sick and their carers need not fast.
+    Anyone not receiving is welcome to stay and pray or, in many parishes, to come up with arms
+    crossed for a blessing.
   lines:
     - minister: The Body of Christ.
     - people: Amen.
