@@ -42,6 +42,13 @@ export const CREDITS: Record<string, Credit[]> = {
         'From the Vulgate mappings of the Copenhagen Alliance (CC BY-SA) and STEPBible (CC BY), corrected by an AI model.',
     },
   ],
+  'The Mass guide': [
+    {
+      title: 'The Roman Missal',
+      detail:
+        'The people’s short responses, the ministers’ cues and the opening words of longer texts are from the English translation of The Roman Missal © 2010, International Commission on English in the Liturgy Corporation (ICEL). All rights reserved.',
+    },
+  ],
   'Type and icons': [
     {
       title: 'EB Garamond, Literata and Inter',
