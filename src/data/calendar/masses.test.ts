@@ -18,6 +18,8 @@ test.each([
   ['US', '2027-06-05', 'Mark 12:38-44', 'two memorials leave the weekday standing'],
   ['US', '2026-08-03', 'Matthew 14:22-36', 'year A avoids repeating Sunday'],
   ['US', '2023-08-07', 'Matthew 14:13-21', 'the Transfiguration displaced that Sunday'],
+  ['US', '2026-08-04', 'Matthew 15:1-2, 10-14', 'year A avoids repeating Monday'],
+  ['US', '2029-08-07', 'Matthew 14:22-36', 'the Transfiguration displaced that Monday'],
   ['US', '2027-12-17', 'Matthew 1:1-17', 'late Advent goes by date'],
   ['US', '2028-12-17', 'Matthew 11:2-11', 'but not on a Sunday'],
 ])('the Gospel in %s on %s is %s: %s', async (region, day, gospel) => {

@@ -33,10 +33,11 @@ const SCRUTINY_SUNDAYS = ['lent_3_sunday', 'lent_4_sunday', 'lent_5_sunday'];
 
 const cyclesOf = (day: OrdoDay): Cycle[] => [day.sundayCycle, day.weekdayCycle, '*'];
 
-/** A weekday varies by Sunday cycle so as not to repeat its Sunday, which a feast may displace. */
+/** A weekday varies by Sunday cycle so as not to repeat an earlier day, which a feast may displace. */
 function weekdayCyclesOf(day: OrdoDay): Cycle[] {
-  const sundayWasTransfiguration = weekSpan(day.day).first.endsWith('-08-06');
-  return sundayWasTransfiguration ? [day.weekdayCycle, '*'] : cyclesOf(day);
+  const transfiguration = `${day.day.slice(0, 4)}-08-06`;
+  const cameEarlierInWeek = weekSpan(day.day).first <= transfiguration && transfiguration < day.day;
+  return cameEarlierInWeek ? [day.weekdayCycle, '*'] : cyclesOf(day);
 }
 
 /** In Lent and from December 17 to 31 a saint is at most commemorated, in the collect. */
