@@ -38,6 +38,7 @@ test.each([
   ['US', '2028-06-23', ['day']],
   ['US', '2027-03-01', ['day', 'lent_3_monday']],
   ['US', '2027-11-25', ['day', 'catherine_of_alexandria_virgin', 'thanksgiving_day']],
+  ['US', '2026-09-05', ['day', 'teresa_of_calcutta_virgin']],
   ['VA', '2026-12-12', ['day', 'our_lady_of_guadalupe']],
   ['US', '2075-12-31', ['day', 'sylvester_i_pope']],
   ['US', '2019-12-31', []],
