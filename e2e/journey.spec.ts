@@ -48,7 +48,7 @@ test('a repeated tap opens an episode without finishing it', async ({ page }) =>
   });
   await button(page, 'Finish this episode').click({ trial: true });
   await button(page, 'Back').click();
-  await expect(button(page, 'Episode 1: Creation, next')).toBeVisible();
+  await expect(button(page, 'Episode 1: Creation, Genesis, next')).toBeVisible();
 });
 
 test('a mistyped address is answered', async ({ page }) => {
