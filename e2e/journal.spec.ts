@@ -86,7 +86,7 @@ test('an entry is written with formatting and a mood, found, and deleted after a
 
 test('lost draft: the text comes back after the app is killed', async ({ page, context }) => {
   await write(page, 'Stay with us, Lord');
-  await page.waitForTimeout(1000);
+  await expect.poll(() => bodies(page)).toEqual(['<p>Stay with us, Lord</p>']);
   const address = page.url();
   await page.close();
   const reopened = await context.newPage();

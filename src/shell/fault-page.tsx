@@ -25,7 +25,7 @@ export function FaultPage({ title, message, cause, children }: Props) {
       style={screen.page}
       contentContainerStyle={[screen.column, styles.page]}
     >
-      <EmptyState icon={LifeBuoy} title={title} message={message} />
+      <EmptyState icon={LifeBuoy} title={title} message={message} level={1} />
       <Column gap={10}>{children}</Column>
       {cause ? (
         <Text variant="small" centred selectable style={styles.cause}>

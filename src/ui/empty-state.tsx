@@ -10,11 +10,13 @@ interface Props {
   icon?: Glyph;
   title: string;
   message?: string;
+  /** Where this is the whole page. */
+  level?: 1;
   /** What to do next. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, children }: Props) {
+export function EmptyState({ icon, title, message, level, children }: Props) {
   const styles = useStyles();
   return (
     <Column gap={10} style={styles.state}>
@@ -23,7 +25,7 @@ export function EmptyState({ icon, title, message, children }: Props) {
           <Icon glyph={icon} tone="accent" size={26} />
         </View>
       )}
-      <Text variant="heading" centred>
+      <Text variant="heading" level={level} centred>
         {title}
       </Text>
       {message ? (

@@ -4,8 +4,8 @@ const path = require('node:path');
 const repository = path.resolve(__dirname, '../..');
 const outputFolders = ['.cache', '.texts', 'dist', 'test-results', 'playwright-report'];
 
-/** Metro's settings, for the app and for the dev project alike. */
-exports.createMetroConfig = (projectRoot) => {
+/** Expo's own settings, for a project anywhere in this repository. */
+exports.plainMetroConfig = (projectRoot) => {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [repository];
   config.resolver.blockList = [
@@ -18,6 +18,12 @@ exports.createMetroConfig = (projectRoot) => {
   config.cacheStores = ({ FileStore }) => [
     new FileStore({ root: path.join(repository, '.cache/metro') }),
   ];
+  return config;
+};
+
+/** For the app and the dev project alike. */
+exports.createMetroConfig = (projectRoot) => {
+  const config = exports.plainMetroConfig(projectRoot);
   // A module then runs when it is first used, and launch pays only for what Today needs.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
