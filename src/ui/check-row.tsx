@@ -1,7 +1,5 @@
-import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 
-import { Icon } from './icon';
 import { Row, type RowProps } from './row';
 import { makeStyles } from './theme';
 
@@ -14,7 +12,8 @@ export function CheckMark({ checked }: { checked: boolean }) {
   const styles = useStyles();
   return (
     <View style={[styles.mark, checked && styles.on]}>
-      {checked && <Icon glyph={Check} tone="onAccent" size={16} strokeWidth={2.6} />}
+      {/* Always there, so that ticking needs no new layout. */}
+      <View style={[styles.tick, checked && styles.tickOn]} />
     </View>
   );
 }
@@ -48,6 +47,17 @@ const useStyles = makeStyles(({ colours }) => {
   const ring = { height: 28, borderRadius: 14, borderWidth: 1.5, borderColor: colours.outline };
   return {
     mark: { ...ring, width: 28, alignItems: 'center', justifyContent: 'center' },
+    tick: {
+      width: 13,
+      height: 7,
+      marginTop: -3,
+      borderLeftWidth: 2,
+      borderBottomWidth: 2,
+      borderRadius: 1,
+      borderColor: 'transparent',
+      transform: [{ rotate: '-45deg' }],
+    },
+    tickOn: { borderColor: colours.onAccent },
     track: { ...ring, width: 48, paddingHorizontal: 3, justifyContent: 'center' },
     on: { borderColor: colours.accent, backgroundColor: colours.accent },
     thumb: { width: 19, height: 19, borderRadius: 10, backgroundColor: colours.outline },
