@@ -33,7 +33,6 @@ module.exports = defineConfig([
           message: 'This would open over the app lock. Use ui/dialog or ui/modal.',
         },
         oneByOne('lucide-react-native', 'icons/sun'),
-        oneByOne('date-fns', 'addDays'),
         ...['eb-garamond', 'inter', 'literata'].map((font) =>
           oneByOne(`@expo-google-fonts/${font}`, '400Regular'),
         ),

@@ -7,7 +7,7 @@ import { Chip, Segmented } from '../ui/choices';
 import { Dialog } from '../ui/dialog';
 import { Column, Line } from '../ui/layout';
 import { Text } from '../ui/text';
-import { useTheme } from '../ui/theme';
+import { useTextScale } from '../ui/use-text-scale';
 
 const HALVES = [
   { value: 0, label: 'AM' },
@@ -27,8 +27,7 @@ interface GridProps {
 }
 
 function NumberGrid({ label, values, value, nameOf, onChange }: GridProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const columns = width / (fontScale * useTheme().textScale) >= 360 ? 6 : 4;
+  const columns = useWindowDimensions().width / useTextScale() >= 360 ? 6 : 4;
   // With the gaps, one more cell of this width never fits the line.
   const cell = { flexGrow: 1, flexBasis: `${100 / (columns + 1)}%`, paddingHorizontal: 0 } as const;
   return (

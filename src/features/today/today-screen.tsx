@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 
 import type { Day } from '../../domain/day';
@@ -17,6 +16,7 @@ import { Loaded } from '../../widgets/loaded';
 import { NovenasToday } from '../../widgets/novenas-today';
 import { PlansToday } from '../../widgets/plans-today';
 import { SaintsOfDay } from '../../widgets/saints-of-day';
+import { SearchButton } from '../../widgets/search-button';
 import { SeasonLine } from '../../widgets/season-line';
 import { UnfinishedPrayers } from '../../widgets/unfinished-prayers';
 import { DailyHabits } from './daily-habits';
@@ -51,7 +51,7 @@ export function TodayScreen() {
       bar={liturgicalDay && <SeasonLine {...liturgicalDay} />}
       actions={
         <>
-          <IconButton label="Search" icon={Search} onPress={() => router.push('/search')} />
+          <SearchButton />
           <IconButton
             label="Calendar"
             icon={CalendarDays}

@@ -6,6 +6,7 @@ import type { NumberedVerse } from '../../domain/bible/numbering';
 import { FONTS } from '../../ui/fonts';
 import { Text } from '../../ui/text';
 import { makeStyles, useTheme } from '../../ui/theme';
+import { useTextScale } from '../../ui/use-text-scale';
 import { Touchable } from '../../ui/touchable';
 import type { OpenVerse } from '../verse-sheet/use-verse-sheet';
 import { VerseBreak } from './verse-break';
@@ -40,9 +41,9 @@ function spokenName({ verse, bookmarked, highlighted }: Props): string {
 export const VerseLine = memo(function VerseLine(props: Props) {
   const { verse, index, bookmarked, highlighted, singledOut, onOpen, onMeasure } = props;
   const styles = useStyles();
-  const { colours, textScale, readingSize } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const scale = textScale * fontScale;
+  const { colours, readingSize } = useTheme();
+  const { width } = useWindowDimensions();
+  const scale = useTextScale();
   const hangs = width >= NARROW * readingSize * scale;
   const control = useRef<HostInstance>(null);
   const open = () => onOpen(verse, control.current);

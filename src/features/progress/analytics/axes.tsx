@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatCount } from '../../../domain/plural';
 import { Text } from '../../../ui/text';
-import { makeStyles, useTheme } from '../../../ui/theme';
+import { makeStyles } from '../../../ui/theme';
+import { useTextScale } from '../../../ui/use-text-scale';
 import { useWidth } from '../use-width';
 
 export const PLOT_HEIGHT = 112;
-
-/** How much larger than usual the text is, by the app's setting and the system's together. */
-export const useTextScale = () => useTheme().textScale * useWindowDimensions().fontScale;
 
 interface Props {
   top: number;
