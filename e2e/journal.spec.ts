@@ -9,16 +9,11 @@ import {
   test,
 } from './support/app';
 import { press } from './support/controls';
+import { openUser } from './support/sql-site';
 
 const editor = (page) => page.getByRole('textbox', { name: 'Journal entry' });
 
-async function query(page, sql) {
-  const run = async (statement) => (await window.sqlHost.openUser()).query(statement);
-  let rows;
-  // The connection cannot be opened again while the app is in a transaction.
-  await expect(async () => (rows = await page.evaluate(run, sql))).toPass();
-  return rows;
-}
+const query = async (page, sql) => (await openUser(page)).query(sql);
 
 const bodies = async (page) =>
   (await query(page, 'SELECT bodyHtml FROM journalEntry')).map((row) => row.bodyHtml);
@@ -87,6 +82,8 @@ test('an entry is written with formatting and a mood, found, and deleted after a
 test('lost draft: the text comes back after the app is killed', async ({ page, context }) => {
   await write(page, 'Stay with us, Lord');
   await expect.poll(() => bodies(page)).toEqual(['<p>Stay with us, Lord</p>']);
+  // That reads on the app's own connection, where a row shows before its commit.
+  await page.waitForTimeout(1000);
   const address = page.url();
   await page.close();
   const reopened = await context.newPage();

@@ -9,10 +9,12 @@ export type UserFile = ReturnType<typeof userFile>;
 export function userFile() {
   // The database and its journal.
   const getPool = lazyPool('user', 2);
-  const { connect, query, close } = createConnection();
+  const { connect, query, close: disconnect } = createConnection();
+  let isOpen = false;
 
   async function open() {
     const pool = await getPool();
+    if (isOpen) return;
     connect(() => new pool.OpfsSAHPoolDb(NAME));
     // Only this worker has the file, so SQLite need not check it again before each statement.
     query('PRAGMA locking_mode = EXCLUSIVE');
@@ -20,6 +22,12 @@ export function userFile() {
     query('PRAGMA journal_mode = TRUNCATE');
     query('PRAGMA synchronous = FULL');
     query('PRAGMA temp_store = MEMORY');
+    isOpen = true;
+  }
+
+  function close() {
+    isOpen = false;
+    disconnect();
   }
 
   const read = async (name = NAME) => (await getPool()).exportFile(name) as Uint8Array<ArrayBuffer>;
