@@ -81,7 +81,7 @@ export function writes({ number, yes, link, daysAgo }, runId) {
     moveHabit: { id: link, by: yes ? 1 : -1 },
     deleteHabit: link,
     setTick: { habitId: link, day, done: yes },
-    finishPractice: link,
+    confirmPractice: link,
     setReminder: { owner: { habitId: link }, time: yes ? '12:00' : null },
     markChapterRead: chapter,
     unmarkChapter: { ...chapter, todayOnly: yes },

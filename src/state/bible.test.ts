@@ -69,7 +69,7 @@ test('unmarking leaves a tick that the daily readings made, and those of earlier
   await addHabit('Scripture', { link: 'scripture' });
   await mark(1);
   clock.moveTo('2027-01-15T08:00-05:00');
-  await call(habitsApi.endpoints.finishPractice, 'scripture');
+  await call(habitsApi.endpoints.confirmPractice, 'scripture');
   clock.moveTo('2027-01-15T09:00-05:00');
   await mark(1);
   await unmark(1);

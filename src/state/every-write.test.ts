@@ -52,7 +52,7 @@ async function start() {
 // Each begins from no records, so that all that a write can change does change.
 test.each([
   'saveHabit moveHabit setReminder setTick setArchived deleteHabit',
-  'finishPractice',
+  'confirmPractice',
   'turnToChapter keepReadingPlace setVerseMark markChapterRead unmarkChapter',
   'startPlan finishPlanDay shiftPlan unmarkPlanDay resetPlan',
   'finishEpisode unmarkEpisode',

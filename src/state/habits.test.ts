@@ -1,10 +1,11 @@
 import { startTestApp } from '../../test/app';
 import { countCreditedDays } from '../data/activity';
-import { withdrawPractice } from '../data/habits/practices';
+import { finishPractice, withdrawPractice } from '../data/habits/practices';
 import { addDays, eachDay } from '../domain/day';
 import { checklist, countTargeted } from '../domain/habits/checklist';
 import { EVERY_DAY } from '../domain/habits/schedule';
 import { crossJourney } from '../domain/progress/rules';
+import { stampNow } from './backup';
 import { habitsApi } from './habits';
 import { session } from './session';
 
@@ -76,7 +77,7 @@ describe('days', () => {
     await app.addHabit('Angelus');
     app.clock.moveTo('2027-01-15T07:00-05:00');
     await app.tick('Angelus');
-    await app.call(endpoints.finishPractice, 'rosary');
+    await app.call(endpoints.confirmPractice, 'rosary');
     expect(app.ticks()).toEqual(['Angelus 2027-01-15', 'Rosary 2027-01-15']);
   });
 
@@ -174,15 +175,15 @@ describe('linked habits', () => {
     await app.addHabit('Sorrows', { link: 'chaplet:seven-sorrows' });
     await app.addHabit('Old', { link: 'chaplet' });
     await app.call(endpoints.setArchived, { id: 'Old', archived: true });
-    await app.call(endpoints.finishPractice, 'chaplet:divine-mercy');
-    await app.call(endpoints.finishPractice, 'chaplet:divine-mercy');
+    await app.call(endpoints.confirmPractice, 'chaplet:divine-mercy');
+    await app.call(endpoints.confirmPractice, 'chaplet:divine-mercy');
     expect(app.ticks().sort()).toEqual(['Any 2027-01-14', 'Mercy 2027-01-14']);
   });
 
   test('withdrawing leaves a tick earned under an earlier link', async () => {
     const app = await start();
     await app.addHabit('Sunday', { link: 'rosary' });
-    await app.call(endpoints.finishPractice, 'rosary');
+    await finishPractice(app.user, 'rosary', app.store.dispatch(stampNow()));
     await app.addHabit('Sunday', { link: 'mass' });
     await withdrawPractice(app.user, 'mass', app.today());
     expect(app.ticks()).toEqual(['Sunday 2027-01-14']);
@@ -192,7 +193,7 @@ describe('linked habits', () => {
     const app = await start();
     await app.tick((await app.addHabit('Sunday Mass', { link: 'mass' })).id);
     await app.addHabit('Daily Mass', { link: 'mass' });
-    await app.call(endpoints.finishPractice, 'mass');
+    await finishPractice(app.user, 'mass', app.store.dispatch(stampNow()));
     await withdrawPractice(app.user, 'mass', app.today());
     expect(app.ticks()).toEqual(['Sunday Mass 2027-01-14']);
   });

@@ -1,7 +1,7 @@
 import { readStreak } from '../data/activity';
 import { countTicksByDay, listTickedDays, readTallies, setTick } from '../data/habits/checks';
 import { deleteHabit, listHabits, moveHabit, saveHabit, setArchived } from '../data/habits/habits';
-import { finishPractice } from '../data/habits/practices';
+import { confirmPractice } from '../data/habits/practices';
 import { NO_TICKS } from '../domain/habits/checklist';
 import { api, fromUser, inTransaction } from './api';
 import type { Context } from './context';
@@ -28,8 +28,8 @@ export const habitsApi = habitQueries.injectEndpoints({
       queryFn: inTransaction(deleteHabit),
       invalidatesTags: ['Habits', 'Activity', 'Reminders'],
     }),
-    finishPractice: build.mutation({
-      queryFn: inTransaction(finishPractice),
+    confirmPractice: build.mutation({
+      queryFn: inTransaction(confirmPractice),
       invalidatesTags: ['Activity'],
     }),
     setTick: build.mutation({
@@ -58,6 +58,6 @@ export const {
   useSetArchivedMutation,
   useMoveHabitMutation,
   useDeleteHabitMutation,
-  useFinishPracticeMutation,
+  useConfirmPracticeMutation,
   useSetTickMutation,
 } = habitsApi;

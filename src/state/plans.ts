@@ -6,14 +6,17 @@ import type { PlanDayAddress } from '../domain/plans/plan';
 import { Refusal } from '../domain/refusal';
 import { api, inTransaction, withContext } from './api';
 
-const onPlanDay = <Result>(write: (...args: Parameters<typeof finishPlanDay>) => Promise<Result>) =>
+const createPlanDayMutation = <Result>(
+  write: (...args: Parameters<typeof unmarkPlanDay>) => Promise<Result>,
+) =>
   withContext(async (context, { planId, dayNumber }: PlanDayAddress, now) => {
-    const plan = await readPlan(await context.content(), planId);
+    const content = await context.content();
+    const plan = await readPlan(content, planId);
     if (!plan?.days[dayNumber - 1]) throw new Refusal('This plan has no such day.');
     const user = await context.user();
     return user
       .transaction()
-      .execute((transaction) => write(transaction, { plan, dayNumber }, now));
+      .execute((transaction) => write(transaction, { plan, dayNumber }, now, content));
   });
 
 export const plansApi = api.injectEndpoints({
@@ -47,11 +50,11 @@ export const plansApi = api.injectEndpoints({
       invalidatesTags: ['Plans', 'Reminders'],
     }),
     finishPlanDay: build.mutation({
-      queryFn: onPlanDay(finishPlanDay),
+      queryFn: createPlanDayMutation(finishPlanDay),
       invalidatesTags: ['Plans', 'Bible', 'Activity'],
     }),
     unmarkPlanDay: build.mutation({
-      queryFn: onPlanDay(unmarkPlanDay),
+      queryFn: createPlanDayMutation(unmarkPlanDay),
       invalidatesTags: ['Plans', 'Bible', 'Activity'],
     }),
   }),

@@ -7,16 +7,28 @@ import { finishPractice } from '../habits/practices';
 import { withdrawTick } from '../habits/reading-tick';
 import type { UserDb } from '../user-db';
 
-/** Rereading adds today's row and leaves the earlier day's. */
+/**
+ * Inserts a row for `now.day` and keeps the rows of earlier days. If a plan day inserted today's
+ * row, its `readAt` is updated, so that unmarking that plan day does not remove this reading.
+ */
 export async function markChapterRead(
   user: UserDb,
   { bookId, chapter }: ChapterAddress,
   now: Stamp,
 ) {
+  const planDayInstants = user
+    .selectFrom('planDayDone')
+    .select('doneAt')
+    .where('day', '=', now.day);
   await user
     .insertInto('chapterRead')
     .values({ bookId, chapter, day: now.day, readAt: now.at })
-    .onConflict((conflict) => conflict.doNothing())
+    .onConflict((conflict) =>
+      conflict
+        .columns(['bookId', 'chapter', 'day'])
+        .doUpdateSet({ readAt: now.at })
+        .where('readAt', 'in', planDayInstants),
+    )
     .execute();
   await finishPractice(user, 'scripture', now);
 }

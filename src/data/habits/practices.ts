@@ -22,6 +22,20 @@ export async function finishPractice(user: UserDb, practice: Practice, { day, at
     .execute();
 }
 
+/**
+ * Checks the habits linked to a `practice` that has no record of its own, such as the day's
+ * readings. The checks are stored with `automatic = 0`, so `withdrawPractice` keeps them.
+ */
+export async function confirmPractice(user: UserDb, practice: Practice, now: Stamp) {
+  await finishPractice(user, practice, now);
+  await user
+    .updateTable('habitCheck')
+    .set({ automatic: 0 })
+    .where('day', '=', now.day)
+    .where('habitId', 'in', linkedHabits(user, practice))
+    .execute();
+}
+
 /** For when a day's last record of a practice is removed. Ticks made by hand stay. */
 export async function withdrawPractice(user: UserDb, practice: Practice, day: Day) {
   await user

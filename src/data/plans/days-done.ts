@@ -1,12 +1,14 @@
 import type { Day } from '../../domain/day';
 import type { Stamp } from '../../domain/moment';
-import { chaptersCompleted } from '../../domain/plans/coverage';
+import { chaptersCompleted, getCitationsOfDays } from '../../domain/plans/coverage';
 import type { PlanWithDays } from '../../domain/plans/plan';
 import { nextDayNumber, type PlanRun } from '../../domain/plans/schedule';
 import { markChapterRead } from '../bible/chapters-read';
+import type { ContentDb } from '../content-db';
 import { finishPractice } from '../habits/practices';
 import { withdrawTick } from '../habits/reading-tick';
 import type { UserDb } from '../user-db';
+import { listChaptersCompletedOn } from './completed-chapters';
 import { readRun, startPlan } from './runs';
 
 interface DayOfPlan {
@@ -16,9 +18,6 @@ interface DayOfPlan {
 
 const setCompleted = (user: UserDb, run: PlanRun, completedDay: Day | null) =>
   user.updateTable('planRun').set({ completedDay }).where('id', '=', run.id).execute();
-
-const citationsOf = (plan: PlanWithDays, dayNumbers: number[]) =>
-  dayNumbers.flatMap((number) => plan.days[number - 1]?.citations ?? []);
 
 /** Starts the plan if need be. A chapter is marked read once the run has covered all of it. */
 export async function finishPlanDay(user: UserDb, { plan, dayNumber }: DayOfPlan, now: Stamp) {
@@ -30,8 +29,9 @@ export async function finishPlanDay(user: UserDb, { plan, dayNumber }: DayOfPlan
     .execute();
   await finishPractice(user, 'scripture', now);
 
-  const earlier = citationsOf(plan, run.doneDays);
-  for (const chapter of chaptersCompleted(citationsOf(plan, [dayNumber]), earlier)) {
+  const dayCitations = getCitationsOfDays(plan.days, [dayNumber]);
+  const earlierCitations = getCitationsOfDays(plan.days, run.doneDays);
+  for (const chapter of chaptersCompleted(dayCitations, earlierCitations)) {
     await markChapterRead(user, chapter, now);
   }
   const completesPlan = nextDayNumber([...run.doneDays, dayNumber], plan.dayCount) === null;
@@ -40,27 +40,47 @@ export async function finishPlanDay(user: UserDb, { plan, dayNumber }: DayOfPlan
 }
 
 /**
- * On the same day this also takes back the chapters and the tick that finishing made. Those of an
- * earlier day stay, so that going back over a reading can never break a streak.
+ * For a plan day finished on `now.day`, also removes the chapters and the habit check that only
+ * this plan day accounts for. Rows of earlier days are kept, so that unmarking cannot end a streak.
  */
-export async function unmarkPlanDay(user: UserDb, { plan, dayNumber }: DayOfPlan, now: Stamp) {
+export async function unmarkPlanDay(
+  user: UserDb,
+  { plan, dayNumber }: DayOfPlan,
+  now: Stamp,
+  content: ContentDb,
+) {
   const run = await readRun(user, plan.id);
   if (!run) return;
-  const done = await user
+  const removedDay = await user
     .deleteFrom('planDayDone')
     .where((row) => row.and({ runId: run.id, dayNumber }))
     .returning(['day', 'doneAt as readAt'])
     .executeTakeFirst();
-  if (!done) return;
+  if (!removedDay) return;
   await setCompleted(user, run, null);
-  if (done.day !== now.day) return;
+  if (removedDay.day !== now.day) return;
 
-  const wholePlan = plan.days.flatMap(({ citations }) => citations);
-  for (const chapter of chaptersCompleted(citationsOf(plan, [dayNumber]), wholePlan)) {
-    await user
-      .deleteFrom('chapterRead')
-      .where((row) => row.and({ ...chapter, ...done }))
-      .execute();
+  const dayCitations = getCitationsOfDays(plan.days, [dayNumber]);
+  const planCitations = plan.days.flatMap(({ citations }) => citations);
+  const otherCompletions = await listChaptersCompletedOn(content, user, now.day);
+  for (const { bookId, chapter } of chaptersCompleted(dayCitations, planCitations)) {
+    const chapterRow = { bookId, chapter, ...removedDay };
+    const otherCompletion = otherCompletions.find(
+      (completion) => completion.bookId === bookId && completion.chapter === chapter,
+    );
+    if (otherCompletion) {
+      // `readAt` identifies the plan day whose unmarking removes the row.
+      await user
+        .updateTable('chapterRead')
+        .set({ readAt: otherCompletion.doneAt })
+        .where((row) => row.and(chapterRow))
+        .execute();
+    } else {
+      await user
+        .deleteFrom('chapterRead')
+        .where((row) => row.and(chapterRow))
+        .execute();
+    }
   }
-  await withdrawTick(user, done);
+  await withdrawTick(user, removedDay);
 }

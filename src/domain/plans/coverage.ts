@@ -3,12 +3,16 @@ import { parseCitation } from '../scripture/citation';
 import { douayVersesOfBook } from '../scripture/douay-verses';
 import { resolveCitation } from '../scripture/resolve-citation';
 import type { VerseKey } from '../scripture/verse-key';
+import type { PlanDay } from './plan';
 
 const rangesOf = (citations: readonly string[]) =>
   citations.flatMap((citation) => parseCitation(citation) ?? []);
 
 export const versesCited = (citations: readonly string[]): VerseKey[] =>
   resolveCitation(rangesOf(citations)).keys;
+
+export const getCitationsOfDays = (planDays: readonly PlanDay[], dayNumbers: readonly number[]) =>
+  dayNumbers.flatMap((dayNumber) => planDays[dayNumber - 1]?.citations ?? []);
 
 /** The reader's chapters that `citations` touch and, together with `earlier`, wholly cover. */
 export function chaptersCompleted(

@@ -1,4 +1,4 @@
-import { useFinishPracticeMutation, useHabitsQuery } from '../../state/habits';
+import { useConfirmPracticeMutation, useHabitsQuery } from '../../state/habits';
 import { Button } from '../../ui/button';
 import { goBack } from '../../ui/go-back';
 import { Column } from '../../ui/layout';
@@ -7,19 +7,23 @@ import { MakeHabit } from '../../widgets/make-habit';
 
 /** Whichever date's readings they were, they were read today. */
 export function FinishReadings() {
-  const [finishPractice, { isLoading, isSuccess }] = useFinishPracticeMutation();
+  const [confirmPractice, { isLoading, isSuccess }] = useConfirmPracticeMutation();
   const linked = useHabitsQuery().data?.filter(
     ({ link, archived }) => link === 'scripture' && !archived,
   );
 
-  async function finish() {
-    const { error } = await finishPractice('scripture');
+  async function confirmReadings() {
+    const { error } = await confirmPractice('scripture');
     if (!error) goBack();
   }
 
   return (
     <Column gap={8}>
-      <Button label="I have read these" disabled={isLoading || isSuccess} onPress={finish} />
+      <Button
+        label="I have read these"
+        disabled={isLoading || isSuccess}
+        onPress={confirmReadings}
+      />
       {linked?.length === 0 && <MakeHabit name="Daily readings" link="scripture" />}
       {linked?.length ? (
         <Text variant="caption" centred>
