@@ -119,3 +119,22 @@ test('finishing the readings ticks the linked habit', async ({ page }) => {
   await button(page, 'I have read these').click();
   await expect(page.getByRole('checkbox', { name: 'Scripture' })).toBeChecked();
 });
+
+test('unmarking a chapter keeps a tick that the day’s readings confirmed', async ({ page }) => {
+  skipWithoutTexts();
+  await page.goto('/bible/jonah/2');
+  await button(page, 'Mark read').click();
+  await expect(button(page, 'Read today')).toBeVisible();
+  await page.goto('/');
+  await button(page, /^Today’s Gospel/).click();
+  await button(page, 'I have read these').click();
+  await expect(page.getByRole('checkbox', { name: 'Scripture' })).toBeChecked();
+
+  await page.goto('/bible/jonah/2');
+  await button(page, 'Read today').click();
+  await button(page, 'Unmark').click();
+  await expect(button(page, 'Mark read')).toBeVisible();
+
+  await page.goto('/');
+  await expect(page.getByRole('checkbox', { name: 'Scripture' })).toBeChecked();
+});

@@ -49,7 +49,7 @@ test.each([
   ['markChapter', 'unmarkChapter'],
   ['finishEpisode', 'unmarkEpisode'],
   ['finishFirstPlanDay', 'unmarkFirstPlanDay'],
-])('a tick confirmed by the readings after %s survives %s', async (mutation, undoMutation) => {
+])('confirming the readings between %s and %s keeps the tick', async (mutation, undoMutation) => {
   const sqlite = await runMutations([mutation, 'confirmReadings', undoMutation]);
   expect(countRows(sqlite, 'habitCheck')).toBe(1);
 });
@@ -57,7 +57,7 @@ test.each([
 test.each([
   ['unmarkFirstPlanDay', [1, 2, 3, 4]],
   ['unmarkSecondPlanDay', [1]],
-])('a chapter completed by two plans survives %s', async (undoMutation, expectedChapters) => {
+])('a chapter completed by two plans is kept after %s', async (undoMutation, expectedChapters) => {
   const sqlite = await runMutations(['finishFirstPlanDay', 'finishSecondPlanDay', undoMutation]);
   expect(listChapters(sqlite)).toEqual(expectedChapters);
 });
@@ -75,7 +75,7 @@ test.each([
   expect(listChapters(sqlite)).toEqual([]);
 });
 
-test('a chapter marked in the reader after a plan day survives unmarking that day', async () => {
+test('unmarking a plan day keeps a chapter that the reader marked later', async () => {
   const sqlite = await runMutations(['finishFirstPlanDay', 'markChapter', 'unmarkFirstPlanDay']);
   expect(listChapters(sqlite)).toEqual([1]);
 });
