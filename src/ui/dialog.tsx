@@ -5,6 +5,7 @@ import { Button } from './button';
 import { Modal } from './modal';
 import { Text } from './text';
 import { makeStyles } from './theme';
+import { useWeekRowStyle } from './use-week-row-style';
 
 interface Props {
   title: string;
@@ -19,12 +20,14 @@ interface Props {
 /** Open for as long as it is rendered. */
 export function Dialog({ title, message, closeLabel = 'Cancel', onClose, children }: Props) {
   const styles = useStyles();
+  // The date picker's grid must fit, because the scroll view clips its content.
+  const { minWidth } = useWeekRowStyle();
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          style={styles.panel}
+          style={[styles.panel, { minWidth }]}
           contentContainerStyle={styles.content}
         >
           <Text variant="heading" level={2}>

@@ -24,6 +24,7 @@ import { Column, Line } from '../ui/layout';
 import { Text } from '../ui/text';
 import { makeStyles, useTheme } from '../ui/theme';
 import { Touchable, type TouchableProps } from '../ui/touchable';
+import { useWeekRowStyle } from '../ui/use-week-row-style';
 import { Swipeable } from './liturgy/swipeable';
 
 interface Props {
@@ -40,12 +41,13 @@ function weeksOf(month: Month): Day[][] {
 }
 
 export function MonthGrid({ month, onChangeMonth, lastMonth, renderDay }: Props) {
+  const weekRowStyle = useWeekRowStyle();
   const isLast = lastMonth !== undefined && month >= lastMonth;
   const turn = (step: number) => {
     if (step < 0 || !isLast) onChangeMonth(addMonths(month, step));
   };
   return (
-    <Column gap={2}>
+    <Column gap={2} style={weekRowStyle}>
       <Line gap={0}>
         <IconButton label="Previous month" icon={ChevronLeft} onPress={() => turn(-1)} />
         <Column fill>

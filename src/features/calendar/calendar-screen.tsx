@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import { useRef, useState, type ComponentRef } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { isDay, monthOf, type Day, type Month } from '../../domain/day';
 import { useDaysAround } from '../../state/calendar';
@@ -9,7 +9,6 @@ import { useToday } from '../../state/hooks';
 import { Button, IconButton } from '../../ui/button';
 import { moveFocus } from '../../ui/move-focus';
 import { ScreenFrame, ScreenTitle, useScreenStyles } from '../../ui/screen';
-import { PAGE_MARGIN, TOUCH_TARGET } from '../../ui/theme';
 import { DatePicker } from '../../widgets/date-picker';
 import { CalendarChoiceSummary } from '../../widgets/liturgy/calendar-choice-summary';
 import { InColour } from '../../widgets/liturgy/in-colour';
@@ -21,12 +20,6 @@ import { ComingFeasts } from './coming-feasts';
 import { DayCard } from './day-card';
 import { DayTile } from './day-tile';
 import { LegendButton } from './legend';
-
-/** On a narrow phone the grid takes from the margins what its seven targets need. */
-function useGridMargin() {
-  const spare = (useWindowDimensions().width - 7 * TOUCH_TARGET) / 2;
-  return Math.min(0, Math.max(0, spare) - PAGE_MARGIN);
-}
 
 /** Opens on `?date=`, or else on today. */
 export function CalendarScreen() {
@@ -78,21 +71,19 @@ export function CalendarScreen() {
     >
       <ScrollView ref={page} contentContainerStyle={[styles.column, styles.spaced]}>
         <ScreenTitle title="Calendar" />
-        <View style={{ marginHorizontal: useGridMargin() }}>
-          <MonthGrid
-            month={monthOf(day)}
-            onChangeMonth={turnTo}
-            renderDay={(each) => (
-              <DayTile
-                day={each}
-                kept={keptOn(each)}
-                isToday={each === today}
-                chosen={each === day}
-                onPress={() => choose(each)}
-              />
-            )}
-          />
-        </View>
+        <MonthGrid
+          month={monthOf(day)}
+          onChangeMonth={turnTo}
+          renderDay={(each) => (
+            <DayTile
+              day={each}
+              kept={keptOn(each)}
+              isToday={each === today}
+              chosen={each === day}
+              onPress={() => choose(each)}
+            />
+          )}
+        />
         <View ref={details} collapsable={false} tabIndex={-1} style={styles.spaced}>
           {kept ? (
             <InColour colour={kept.colour}>

@@ -7,9 +7,9 @@ import { isTargeted } from '../../domain/habits/schedule';
 import { plural } from '../../domain/plural';
 import { useSetTickMutation, useTickedDaysQuery } from '../../state/habits';
 import { useToday } from '../../state/hooks';
-import { Card } from '../../ui/card';
-import { DayCell, MonthGrid } from '../../widgets/month-grid';
 import { Text } from '../../ui/text';
+import { DayCell, MonthGrid } from '../../widgets/month-grid';
+import { WeekCard } from '../../widgets/week-card';
 
 export function HabitHistory({ habit }: { habit: Habit }) {
   const today = useToday();
@@ -17,7 +17,7 @@ export function HabitHistory({ habit }: { habit: Habit }) {
   const ticked = useTickedDaysQuery({ habitId: habit.id, ...monthSpan(month) }).currentData ?? [];
   const [setTick] = useSetTickMutation();
   return (
-    <Card style={{ paddingHorizontal: 8 }}>
+    <WeekCard style={{ paddingHorizontal: 8 }}>
       <MonthGrid
         month={month}
         onChangeMonth={setMonth}
@@ -41,6 +41,6 @@ export function HabitHistory({ habit }: { habit: Habit }) {
         Kept on {plural(ticked.length, 'day')} in {monthName(month)}. A ring marks a day that it was
         due. Tap a day to correct it.
       </Text>
-    </Card>
+    </WeekCard>
   );
 }

@@ -5,10 +5,10 @@ import type { Habit } from '../../domain/habits/habit';
 import { plural } from '../../domain/plural';
 import { cupFill } from '../../domain/progress/rules';
 import { useStreakQuery } from '../../state/habits';
-import { Card } from '../../ui/card';
 import { Column, Line } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { DailyCup } from '../../widgets/daily-cup';
+import { WeekCard } from '../../widgets/week-card';
 import { WeekStrip } from './week-strip';
 
 interface Props {
@@ -34,7 +34,7 @@ export function CupCard({ habits, items, day, today, onChooseDay }: Props) {
   const count =
     done > targeted ? `${done} done` : targeted > 0 ? `${done} of ${targeted}` : 'Nothing due';
   return (
-    <Card style={{ paddingBottom: 8 }}>
+    <WeekCard style={{ paddingBottom: 8 }}>
       <Line gap={14}>
         <DailyCup fill={fill} size={68} />
         <Column fill gap={0}>
@@ -48,6 +48,6 @@ export function CupCard({ habits, items, day, today, onChooseDay }: Props) {
         </Text>
       </Line>
       <WeekStrip habits={habits} chosen={day} today={today} onChoose={onChooseDay} />
-    </Card>
+    </WeekCard>
   );
 }

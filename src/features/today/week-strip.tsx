@@ -11,6 +11,7 @@ import { Line } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { makeStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useWeekRowStyle } from '../../ui/use-week-row-style';
 
 interface Props {
   habits: Habit[];
@@ -22,10 +23,11 @@ interface Props {
 /** The last seven days. Choosing one lets its ticks be corrected. */
 export const WeekStrip = memo(function WeekStrip({ habits, chosen, today, onChoose }: Props) {
   const styles = useStyles();
+  const weekRowStyle = useWeekRowStyle();
   const week = { first: addDays(today, -6), last: today };
   const { ticks } = useTicksByDayQuery(week, { selectFromResult: ({ data }) => ({ ticks: data }) });
   return (
-    <Line role="radiogroup" aria-label="Day to tick" gap={0} style={styles.strip}>
+    <Line role="radiogroup" aria-label="Day to tick" gap={0} style={weekRowStyle}>
       {eachDay(week).map((day) => {
         const done = ticks?.[day] ?? 0;
         // Ticks on a day that asked for none still show.
@@ -53,7 +55,6 @@ export const WeekStrip = memo(function WeekStrip({ habits, chosen, today, onChoo
 });
 
 const useStyles = makeStyles(({ colours }) => ({
-  strip: { marginHorizontal: -8 },
   day: { flex: 1, alignItems: 'center', gap: 3, paddingTop: 7, paddingBottom: 4, borderRadius: 10 },
   chosen: { backgroundColor: colours.well },
   disc: {
