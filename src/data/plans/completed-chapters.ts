@@ -1,6 +1,10 @@
 import type { Day } from '../../domain/day';
 import type { Instant } from '../../domain/moment';
-import { chaptersCompleted, getCitationsOfDays } from '../../domain/plans/coverage';
+import {
+  chaptersCompleted,
+  citesAnyChapter,
+  getCitationsOfDays,
+} from '../../domain/plans/coverage';
 import type { ChapterAddress } from '../../domain/scripture/chapters';
 import type { ContentDb } from '../content-db';
 import type { UserDb } from '../user-db';
@@ -12,8 +16,16 @@ export interface CompletedChapter extends ChapterAddress {
   doneAt: Instant;
 }
 
-/** Lists the chapters completed by the plan days that current runs finished on `day`. */
-export async function listChaptersCompletedOn(content: ContentDb, user: UserDb, day: Day) {
+/**
+ * Lists the chapters completed by the plan days that current runs finished on `day`. Plan days that
+ * cite none of `chapters` are skipped, because `chaptersCompleted` parses the whole run for each.
+ */
+export async function listChaptersCompletedOn(
+  content: ContentDb,
+  user: UserDb,
+  day: Day,
+  chapters: readonly ChapterAddress[],
+) {
   const completedChapters: CompletedChapter[] = [];
   for (const run of await listRuns(user)) {
     const finishedDays = await user
@@ -26,8 +38,10 @@ export async function listChaptersCompletedOn(content: ContentDb, user: UserDb, 
     const planDays = await listPlanDays(content, run.planId);
     const runCitations = getCitationsOfDays(planDays, run.doneDays);
     for (const { dayNumber, doneAt } of finishedDays) {
-      const chapters = chaptersCompleted(getCitationsOfDays(planDays, [dayNumber]), runCitations);
-      completedChapters.push(...chapters.map((chapter) => ({ ...chapter, doneAt })));
+      const dayCitations = getCitationsOfDays(planDays, [dayNumber]);
+      if (!citesAnyChapter(dayCitations, chapters)) continue;
+      const dayChapters = chaptersCompleted(dayCitations, runCitations);
+      completedChapters.push(...dayChapters.map((chapter) => ({ ...chapter, doneAt })));
     }
   }
   return completedChapters;

@@ -62,8 +62,9 @@ export async function unmarkPlanDay(
 
   const dayCitations = getCitationsOfDays(plan.days, [dayNumber]);
   const planCitations = plan.days.flatMap(({ citations }) => citations);
-  const otherCompletions = await listChaptersCompletedOn(content, user, now.day);
-  for (const { bookId, chapter } of chaptersCompleted(dayCitations, planCitations)) {
+  const dayChapters = chaptersCompleted(dayCitations, planCitations);
+  const otherCompletions = await listChaptersCompletedOn(content, user, now.day, dayChapters);
+  for (const { bookId, chapter } of dayChapters) {
     const chapterRow = { bookId, chapter, ...removedDay };
     const otherCompletion = otherCompletions.find(
       (completion) => completion.bookId === bookId && completion.chapter === chapter,

@@ -14,6 +14,15 @@ export const versesCited = (citations: readonly string[]): VerseKey[] =>
 export const getCitationsOfDays = (planDays: readonly PlanDay[], dayNumbers: readonly number[]) =>
   dayNumbers.flatMap((dayNumber) => planDays[dayNumber - 1]?.citations ?? []);
 
+/** Whether `citations` include at least one verse of any of `chapters`. */
+export function citesAnyChapter(citations: readonly string[], chapters: readonly ChapterAddress[]) {
+  const verseKeys = versesCited(citations);
+  return chapters.some(({ bookId, chapter }) => {
+    const { first, last } = chapterRange(bookId, chapter);
+    return verseKeys.some((key) => key >= first && key <= last);
+  });
+}
+
 /** The reader's chapters that `citations` touch and, together with `earlier`, wholly cover. */
 export function chaptersCompleted(
   citations: readonly string[],
