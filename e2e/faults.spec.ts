@@ -139,6 +139,23 @@ test('a second tab is told why it must wait, and opens when the first closes', a
   await expect(rosary(second)).toBeVisible();
 });
 
+test('a second tab does not hang when the browser ignores an aborted lock request', async ({
+  page,
+  context,
+}) => {
+  const secondPage = await context.newPage();
+  await secondPage.addInitScript(() => {
+    const requestLock = navigator.locks.request.bind(navigator.locks);
+    navigator.locks.request = (name, options, callback) =>
+      requestLock(name, { ...options, signal: undefined }, callback);
+  });
+  await secondPage.goto('/');
+  await expect(secondPage.getByText('Open in another tab')).toBeVisible();
+  await page.close();
+  await button(secondPage, 'Try again').click();
+  await expect(rosary(secondPage)).toBeVisible();
+});
+
 test('a crashed screen offers a way back', async ({ page, browserErrors }) => {
   const { query } = await openUser(page);
   await query("REPLACE INTO entitlement VALUES (1, 0, 'not a date', '')");

@@ -5,27 +5,40 @@ const HANDOVER_MS = 8000;
 
 const otherTabs = new BroadcastChannel(LOCK_NAME);
 
-function hold(options: LockOptions): Promise<boolean> {
+/** Resolves to true, and keeps the lock, if it is granted before `options.signal` aborts. */
+function requestLock(options: LockOptions): Promise<boolean> {
   return new Promise((resolve, reject) => {
     navigator.locks
       .request(LOCK_NAME, options, (lock) => {
-        resolve(lock !== null);
-        return lock && new Promise(() => {});
+        if (lock === null || options.signal?.aborted) return undefined;
+        resolve(true);
+        return new Promise(() => {});
       })
-      .catch(reject);
+      .then(() => resolve(false), reject);
   });
 }
 
 /** Holds the lock until the page closes. False if another tab has it. */
 export async function takeTabLock(): Promise<boolean> {
-  // A tab that is staying answers, and there is then no point in waiting.
-  const waiting = new AbortController();
-  otherTabs.onmessage = ({ data }) => data === 'held' && waiting.abort();
-  otherTabs.postMessage('wanted');
-  setTimeout(() => waiting.abort(), HANDOVER_MS);
+  const abortController = new AbortController();
+  setTimeout(() => abortController.abort(), HANDOVER_MS);
 
-  // A busy page can time out on a lock that is free, so the time limit never has the last word.
-  const held = await hold({ signal: waiting.signal }).catch(() => hold({ ifAvailable: true }));
-  if (held) otherTabs.onmessage = () => otherTabs.postMessage('held');
-  return held;
+  // A tab that keeps the lock replies "held". The reply itself ends the wait, because Chromium can
+  // ignore an abort that comes just after the request, and leave the request pending.
+  const otherTabReply = new Promise<false>((resolve) => {
+    otherTabs.onmessage = ({ data }) => {
+      if (data !== 'held') return;
+      abortController.abort();
+      resolve(false);
+    };
+  });
+  otherTabs.postMessage('wanted');
+  const queuedRequest = requestLock({ signal: abortController.signal }).catch(() => false);
+
+  // A busy page can time out on a free lock, so a failed wait is followed by one more request.
+  const isHeld =
+    (await Promise.race([queuedRequest, otherTabReply])) ||
+    (await requestLock({ ifAvailable: true }));
+  if (isHeld) otherTabs.onmessage = () => otherTabs.postMessage('held');
+  return isHeld;
 }
