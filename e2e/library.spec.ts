@@ -45,6 +45,8 @@ test('the dictionary has an index for thumbs, a search and links', async ({ page
   await expect(heading(page, 'T')).toBeInViewport();
   await page.getByRole('searchbox').pressSequentially('alb');
   await press(page, /^Alb /);
+  // The search results also contain a "Cincture" row, which navigation hides.
+  await expect(heading(page, 'Alb')).toBeVisible();
   await press(page, /^Cincture /);
   await expect(heading(page, 'Cincture')).toBeVisible();
   await press(page, 'Look up another word');

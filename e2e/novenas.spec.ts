@@ -25,6 +25,8 @@ async function prayDays(page, count) {
     await press(page, `Pray day ${day}`);
     await mark(page, day);
     await press(page, 'Back');
+    // History navigation is asynchronous, and would override a `page.goto` that follows.
+    await expect(page).toHaveURL(JOSEPH);
   }
 }
 
