@@ -8,8 +8,8 @@ import { plural } from '../../domain/plural';
 import { useSetTickMutation, useTickedDaysQuery } from '../../state/habits';
 import { useToday } from '../../state/hooks';
 import { Text } from '../../ui/text';
+import { WeekCard } from '../../ui/week-card';
 import { DayCell, MonthGrid } from '../../widgets/month-grid';
-import { WeekCard } from '../../widgets/week-card';
 
 export function HabitHistory({ habit }: { habit: Habit }) {
   const today = useToday();

@@ -7,8 +7,8 @@ import { cupFill } from '../../domain/progress/rules';
 import { useStreakQuery } from '../../state/habits';
 import { Column, Line } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { WeekCard } from '../../ui/week-card';
 import { DailyCup } from '../../widgets/daily-cup';
-import { WeekCard } from '../../widgets/week-card';
 import { WeekStrip } from './week-strip';
 
 interface Props {

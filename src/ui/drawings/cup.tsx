@@ -48,7 +48,7 @@ type Palette = typeof LIGHT;
 
 const formatUrl = (idPrefix: string, name: string) => `url(#${idPrefix}${name})`;
 
-// `fill` changes on each animation frame. The parts that do not depend on it are memoised.
+// `fill` changes on each animation frame. The memoised parts skip those renders.
 
 const StaticDefinitions = memo(function StaticDefinitions({ idPrefix }: { idPrefix: string }) {
   return (

@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 
-import { Card } from '../ui/card';
-import { useWeekRowStyle } from '../ui/use-week-row-style';
+import { Card } from './card';
+import { useWeekRowStyle } from './use-week-row-style';
 
 /** The card's two borders, in points. */
 const BORDERS_WIDTH = 2;
